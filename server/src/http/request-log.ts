@@ -1,0 +1,20 @@
+import type { MiddlewareHandler } from "hono";
+import { routePath } from "hono/route";
+import type { Logger } from "pino";
+
+/** Logs one line a request, with the matched route because the URL is client input. */
+export function logRequests(logger: Logger): MiddlewareHandler {
+  return async (context, next) => {
+    const startTime = performance.now();
+    await next();
+    logger.info(
+      {
+        method: context.req.method,
+        route: routePath(context, -1),
+        status: context.res.status,
+        durationMs: Math.round(performance.now() - startTime),
+      },
+      "request completed",
+    );
+  };
+}
