@@ -1,0 +1,9 @@
+/** Separates the thousands of the leading integer: "1166.5" becomes "1,166.5". */
+export function groupThousands(value: number | string): string {
+  return String(value).replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ","));
+}
+
+/** "1 log", "1,200 logs". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${groupThousands(count)} ${count === 1 ? singular : plural}`;
+}
