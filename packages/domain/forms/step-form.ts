@@ -1,0 +1,13 @@
+import type { z } from "zod";
+import { type Step, stepSchema } from "../model/recipe";
+import { createIntegerFieldSchema } from "./amount-field";
+
+export const stepFormSchema = stepSchema.extend({
+  minutes: createIntegerFieldSchema(stepSchema.shape.minutes),
+});
+
+export type StepFormValues = z.input<typeof stepFormSchema>;
+
+export function toStepFormValues({ text, minutes }: Step): StepFormValues {
+  return { text, minutes: String(minutes ?? "") };
+}
