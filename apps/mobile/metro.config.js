@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite loads a WebAssembly build of SQLite in the browser preview.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });
