@@ -1,0 +1,18 @@
+import { Children, Fragment, isValidElement, type PropsWithChildren } from "react";
+import { View } from "react-native";
+
+export function Separator() {
+  return <View className="h-px bg-border" />;
+}
+
+/** Renders its child elements with a separator between each pair. */
+export function SeparatedRows({ children }: PropsWithChildren) {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Separator />}
+        {row}
+      </Fragment>
+    ));
+}
