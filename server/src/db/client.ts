@@ -24,7 +24,14 @@ export async function runWithConnection<Result>(
   task: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    // A host with several addresses fails with an AggregateError, whose message is empty.
+    const reason = cause.message || cause.code;
+    throw new Error(
+      `PostgreSQL is unreachable at ${client.host}:${client.port} (${reason}); check DATABASE_URL`,
+      { cause },
+    );
+  });
   try {
     return await task(drizzle(client));
   } finally {
