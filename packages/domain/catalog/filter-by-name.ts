@@ -1,6 +1,6 @@
 import { getNameKey } from "../name-key";
 
-interface NamedItem {
+export interface NamedItem {
   name: string;
   otherNames: string[];
 }
