@@ -1,5 +1,6 @@
 import type { DatePickerProps } from "@dabba/app/services/date-picker";
-import { useColorScheme } from "nativewind";
+import { FONT_FAMILIES } from "@dabba/ui/theme/font-families";
+import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
 
 /** Typing a year passes through 0002, 0020 and 0202, which this makes invalid. */
 const MINIMUM_DATE = "1900-01-01";
@@ -11,7 +12,8 @@ export function BrowserDatePicker({
   maximumDate,
   onChange,
 }: DatePickerProps) {
-  const { colorScheme } = useColorScheme();
+  const colorScheme = useThemeScheme();
+  const colors = useThemeColors();
 
   return (
     <input
@@ -28,11 +30,11 @@ export function BrowserDatePicker({
         colorScheme,
         height: 48,
         paddingInline: 12,
-        border: "1px solid GrayText",
+        border: `1px solid ${colors.input}`,
         borderRadius: 12,
         background: "transparent",
-        color: "FieldText",
-        font: "16px system-ui",
+        color: colors.foreground,
+        font: `16px ${FONT_FAMILIES.normal}`,
       }}
     />
   );
