@@ -42,6 +42,9 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       // Lets a step timer's notification through a Focus mode and the scheduled summary.
       entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     },
