@@ -1,9 +1,8 @@
 import type { DatePickerProps } from "@dabba/app/services/date-picker";
-import { toCalendarDate } from "@dabba/domain/dates/calendar-date";
+import { fromCalendarDate, toCalendarDate } from "@dabba/domain/dates/calendar-date";
 import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
 import { DateTimePicker } from "@expo/ui/community/datetime-picker";
 import { endOfDay } from "date-fns/endOfDay";
-import { parseISO } from "date-fns/parseISO";
 import { Platform, View } from "react-native";
 
 export function DatePicker({
@@ -23,13 +22,12 @@ export function DatePicker({
       <DateTimePicker
         mode="date"
         display={isDialog ? "default" : "inline"}
-        // `parseISO` reads a date as local midnight, whereas `new Date` reads it as UTC.
-        value={parseISO(value)}
-        maximumDate={endOfDay(parseISO(maximumDate))}
+        value={new Date(fromCalendarDate(value))}
+        maximumDate={endOfDay(fromCalendarDate(maximumDate))}
         themeVariant={scheme}
         accentColor={colors.primary}
         onValueChange={(_event, date) => {
-          onChange(toCalendarDate(date));
+          onChange(toCalendarDate(date.getTime()));
           if (isDialog) onClose();
         }}
         onDismiss={onClose}
