@@ -16,7 +16,8 @@ export interface StorePurchase {
 
 export type PaymentResult =
   | { status: "purchased"; purchase: StorePurchase }
-  | { status: "already-owned" | "cancelled" | "pending" | "refused" | "unavailable" };
+  | { status: "already-owned" }
+  | { status: "cancelled" | "pending" | "refused" | "unavailable" };
 
 /** The App Store or Google Play, for the Pro product. Each request connects if it has to. */
 export interface StoreClient {
