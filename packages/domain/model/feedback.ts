@@ -29,7 +29,7 @@ export interface FeedbackContent {
 export interface FeedbackItem extends FeedbackContent {
   id: string;
   status: FeedbackStatus;
-  createdAt: Date;
+  createdAt: number;
 }
 
 /** Counts as the schema and the server do: Unicode code points, after trimming. */
