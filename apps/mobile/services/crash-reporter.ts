@@ -1,10 +1,26 @@
 import type { CrashReporter } from "@dabba/app/services/crash-reporter";
 import * as Sentry from "@sentry/react-native";
 
-/**
- * Rebuilds `event` from an allowlist. Exception messages are left out because they can quote
- * the user's text: a failed query, for example, lists its SQL parameters.
- */
+/** A message can quote the user's text: a failed query, for example, lists its SQL parameters. */
+function redactException({
+  type,
+  value,
+  stacktrace,
+  mechanism,
+}: Sentry.Exception): Sentry.Exception {
+  // The stack parser takes a message line such as "at home (7:30)" for a frame.
+  const frames = stacktrace?.frames?.map((frame) =>
+    frame.function && value?.includes(frame.function) ? { ...frame, function: undefined } : frame,
+  );
+  return {
+    type,
+    value: "[redacted]",
+    stacktrace: frames && { frames },
+    mechanism: mechanism && { ...mechanism, data: undefined },
+  };
+}
+
+/** Rebuilds `event` from an allowlist, so that a field added by a later SDK is not sent. */
 function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { os, device } = event.contexts ?? {};
   return {
@@ -22,14 +38,7 @@ function removePersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
       os: { name: os?.name, version: os?.version },
       device: { manufacturer: device?.manufacturer, model: device?.model },
     },
-    exception: {
-      values: event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
-        type,
-        value: "[redacted]",
-        stacktrace,
-        mechanism: mechanism && { ...mechanism, data: undefined },
-      })),
-    },
+    exception: { values: event.exception?.values?.map(redactException) },
   };
 }
 
