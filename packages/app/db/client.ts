@@ -40,7 +40,8 @@ function createExecutor(query: SqliteConnection["query"], createId: () => string
       // For "get", Drizzle expects one row or undefined, although its type omits undefined.
       return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
     },
-    undefined,
+    // The proxy driver applies both `schema` and `casing` only if it is given a batch callback.
+    () => Promise.reject(new Error("batch() is not supported; use transaction()")),
     { schema: relationalSchema, casing: "snake_case" },
   );
   return Object.assign(orm, { createId });

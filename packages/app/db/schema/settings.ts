@@ -1,3 +1,4 @@
+import { APPEARANCES } from "@dabba/domain/model/settings";
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 /** At most one row, created by the first change: every insert takes the default `id`. */
@@ -6,6 +7,6 @@ export const settings = sqliteTable("settings", {
   guideDone: integer({ mode: "boolean" }).notNull(),
   pendingHintIds: text({ mode: "json" }).$type<string[]>().notNull(),
   agedDays: integer().notNull(),
-  appearance: text({ enum: ["system", "light", "dark"] }).notNull(),
+  appearance: text({ enum: APPEARANCES }).notNull(),
   lastBackupAt: integer(),
 });
