@@ -1,0 +1,120 @@
+import { setBestLog } from "@dabba/app/data/blends/repository";
+import { NOTEBOOK_KEY, useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
+import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
+import type { Database } from "@dabba/app/db/database";
+import { findLastNote, findLog, type LogDetail } from "./detail-repository";
+import {
+  type LogCursor,
+  type LogFilter,
+  listCookedBlends,
+  listCookingLogs,
+  listLogs,
+} from "./list-repository";
+import {
+  deleteLog,
+  finishLog,
+  type StartCookInput,
+  setComparisonResult,
+  setCookedAt,
+  setNote,
+  setRating,
+  startCook,
+} from "./repository";
+import { useLogCleanup } from "./use-log-cleanup";
+
+const getLogKey = (logId: string) => ["log", logId];
+
+export function useLogList(filter: LogFilter = {}) {
+  return useNotebookList(["logs", filter], (database, cursor: LogCursor | null) =>
+    listLogs(database, filter, cursor),
+  );
+}
+
+export function useCookedBlends() {
+  return useNotebookQuery(["cooked-blends"], listCookedBlends);
+}
+
+export function useCookingLogs(blendId?: string) {
+  return useNotebookQuery(["cooking-logs", blendId], (database) =>
+    listCookingLogs(database, blendId),
+  );
+}
+
+export function useLog(logId: string) {
+  return useNotebookQuery(getLogKey(logId), (database) => findLog(database, logId));
+}
+
+export function useLastNote(blendId: string) {
+  return useNotebookQuery(["last-note", blendId], (database) => findLastNote(database, blendId));
+}
+
+/** Resolves to the new log's id, or fails with `LimitReachedError`. */
+export function useStartCook() {
+  const getIdempotencyKey = useIdempotencyKey();
+  return useDatabaseMutation({
+    affectedKey: NOTEBOOK_KEY,
+    errorMessage: "Couldn't start cooking.",
+    write: (database, input: StartCookInput) => startCook(database, input, getIdempotencyKey()),
+  });
+}
+
+/** A write to one log. `getPatch` gives the fields that `useLog` shows before it is stored. */
+export function useLogMutation<Variables = void>(
+  logId: string,
+  errorMessage: string,
+  write: (database: Database, logId: string, variables: Variables) => Promise<void>,
+  getPatch?: (variables: Variables, log: LogDetail) => Partial<LogDetail>,
+) {
+  return useDatabaseMutation<Variables, void, LogDetail>({
+    affectedKey: NOTEBOOK_KEY,
+    errorMessage,
+    write: (database, variables) => write(database, logId, variables),
+    optimistic: getPatch && {
+      queryKey: [...NOTEBOOK_KEY, ...getLogKey(logId)],
+      update: (log, variables) => ({ ...log, ...getPatch(variables, log) }),
+    },
+  });
+}
+
+export function useSetRating(logId: string) {
+  return useLogMutation(logId, "Couldn't save the rating.", setRating, ({ axis, value }, log) => {
+    const { [axis]: _replaced, ...otherRatings } = log.ratings;
+    return { ratings: value === null ? otherRatings : { ...otherRatings, [axis]: value } };
+  });
+}
+
+export function useSetNote(logId: string) {
+  return useLogMutation(logId, "Couldn't save the note.", setNote, (note) => ({ note }));
+}
+
+export function useSetCookedAt(logId: string) {
+  return useLogMutation(logId, "Couldn't change the date.", setCookedAt);
+}
+
+export function useSetComparisonResult(logId: string) {
+  return useLogMutation(logId, "Couldn't save how it compared.", setComparisonResult, (result) => ({
+    comparisonResult: result,
+  }));
+}
+
+export function useSetBestLog(logId: string) {
+  return useLogMutation(logId, "Couldn't save your best cook.", setBestLog, (isBest) => ({
+    isBest,
+  }));
+}
+
+export function useFinishLog(logId: string) {
+  const cleanUp = useLogCleanup();
+  return useLogMutation(logId, "Couldn't mark the cook finished.", async (database) => {
+    await finishLog(database, logId);
+    await cleanUp({ logIds: [logId] });
+  });
+}
+
+export function useDeleteLog(logId: string) {
+  const cleanUp = useLogCleanup();
+  return useLogMutation(logId, "Couldn't delete the log.", async (database) =>
+    cleanUp(await deleteLog(database, logId)),
+  );
+}
