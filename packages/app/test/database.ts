@@ -27,3 +27,14 @@ export async function createTestDatabase(connection = openTestSqlite()) {
   await applyMigrations(connection, readMigrationScripts());
   return createDatabase(connection, randomUUID);
 }
+
+/** Returns the rows of every table that has any, by table name. */
+export async function dumpTables(connection: SqliteConnection) {
+  const tables = await connection.query("select name from sqlite_schema where type = 'table'", []);
+  const rowsByTable: Record<string, unknown[][]> = {};
+  for (const [name] of tables) {
+    const rows = await connection.query(`select * from "${name}"`, []);
+    if (rows.length > 0) rowsByTable[String(name)] = rows;
+  }
+  return rowsByTable;
+}
