@@ -63,6 +63,7 @@ export default function createAppConfig(): ExpoConfig {
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
         "android.permission.SYSTEM_ALERT_WINDOW",
+        "com.google.android.c2dm.permission.RECEIVE",
       ],
     },
     web: { output: "single" },
