@@ -3,7 +3,7 @@ import { listAdjustmentRows } from "../adjustments/adjustment-rows";
 import type { CookLogContent } from "../model/cook-log";
 import type { ScaledQuantity, ScaledRecipe } from "../model/recipe";
 import { sortSpicesByPhase } from "../recipe/group-spices-by-phase";
-import { scaleQuantity } from "../scaling/scale-line";
+import { scaleQuantity, toUnroundedQuantity } from "../scaling/scale-line";
 import type { LineIdentity } from "./log-change";
 
 /** The shape in which spice and ingredient lines are compared. A spice always has its `phase`. */
@@ -45,8 +45,6 @@ function rescaleLine(
   servings: number,
 ): ComparableLine {
   const quantity = scaleQuantity(line, new Fraction(servings, snapshot.servings));
-  if (servings !== snapshot.baseServings || line.isAdjusted) return { ...line, ...quantity };
-
-  // At the base servings, the recipe's own line appears as entered.
-  return { ...line, amount: quantity.amount, roundedAmount: quantity.amount, isScaled: false };
+  const isAsEntered = servings === snapshot.baseServings && !line.isAdjusted;
+  return { ...line, ...(isAsEntered ? toUnroundedQuantity(quantity) : quantity) };
 }

@@ -2,6 +2,7 @@ import { groupBy } from "../group-by";
 import { isZeroAmount, toFraction } from "../model/amount";
 import type { ScaledQuantity } from "../model/recipe";
 import { getNameKey } from "../name-key";
+import { toUnroundedQuantity } from "../scaling/scale-line";
 import type { ComparableLine } from "./comparable-lines";
 import type { LineChange, LineIdentity } from "./log-change";
 import { calculateDifference, normalizeQuantity, sumQuantities } from "./quantities";
@@ -70,8 +71,9 @@ function diffTotal(
   identity: LineIdentity,
   previous: ScaledQuantity,
   current: ScaledQuantity,
-  { servings, mode, isAdjusted }: DiffOptions & { isAdjusted: boolean },
+  options: DiffOptions & { isAdjusted: boolean },
 ): LineChange | null {
+  const { servings, mode, isAdjusted } = options;
   const exactDirection = getDirection(previous, current, "amount");
   // An adjustment records a measured amount, so it is compared with what the other cook measured.
   const isMeasuredOnly = mode === "measured" || (mode === "same-servings" && isAdjusted);
@@ -87,6 +89,15 @@ function diffTotal(
       quantity: current,
       servings,
     };
+  }
+  if (mode === "rescaled" && direction !== exactDirection) {
+    // Nobody measured the rescaled amount, so its rounding must not reverse the direction.
+    return diffTotal(
+      identity,
+      toUnroundedQuantity(previous),
+      toUnroundedQuantity(current),
+      options,
+    );
   }
   if (isZeroAmount(previous.roundedAmount) || isZeroAmount(current.roundedAmount)) {
     return { kind: "line-replaced", ...identity, previous: [previous], current: [current] };

@@ -6,7 +6,6 @@ import {
   formatSpiceAmount,
 } from "../amounts/format-amount";
 import { AXIS_LABELS, HEAT_LABELS, PHASE_LABELS } from "../labels";
-import type { Amount } from "../model/amount";
 import type { RatingValue } from "../model/cook-log";
 import type { ScaledQuantity } from "../model/recipe";
 import type { LineIdentity, LogChange, ValueChange } from "./log-change";

@@ -19,9 +19,13 @@ const ROUNDING_RULES: Record<SpiceUnit, { increment: Amount; minimum: Amount }> 
   piece: { increment: "1", minimum: "1" },
 };
 
+export function toUnroundedQuantity({ amount, unit }: Quantity): ScaledQuantity {
+  return { amount, unit, roundedAmount: amount, isScaled: false };
+}
+
 /** Multiplies and rounds, ties up. A `factor` of 1 leaves the amount as entered. */
 export function scaleQuantity({ amount, unit }: Quantity, factor: Fraction): ScaledQuantity {
-  if (factor.equals(1)) return { amount, unit, roundedAmount: amount, isScaled: false };
+  if (factor.equals(1)) return toUnroundedQuantity({ amount, unit });
 
   const { increment, minimum } = ROUNDING_RULES[unit];
   const value = toFraction(amount).mul(factor);
