@@ -1,5 +1,6 @@
-import type { CookLogContent } from "../model/cook-log";
+import type { CookLogContent, LogAdjustment } from "../model/cook-log";
 import type { IngredientLine, Recipe, SpiceLine, Step } from "../model/recipe";
+import type { SpiceStock } from "../model/stock";
 import { scaleRecipe } from "../scaling/scale-recipe";
 
 export function buildSpiceLine(overrides: Partial<SpiceLine> = {}): SpiceLine {
@@ -37,4 +38,34 @@ export function buildCookLogContent({
 }: CookLogOverrides = {}): CookLogContent {
   const recipe = buildRecipe(overrides);
   return { snapshot: scaleRecipe(recipe, servings ?? recipe.baseServings), adjustments, ratings };
+}
+
+/** A null `lineIndex` adds a line, and null `overrides` omit one. */
+export function buildSpiceAdjustment(
+  lineIndex: number | null,
+  overrides: Partial<SpiceLine> | null,
+): LogAdjustment {
+  const line = overrides && buildSpiceLine(overrides);
+  return { id: `spice-${lineIndex ?? line?.name}`, target: "spice", lineIndex, line };
+}
+
+/** A null `lineIndex` adds a line, and null `overrides` omit one. */
+export function buildIngredientAdjustment(
+  lineIndex: number | null,
+  overrides: Partial<IngredientLine> | null,
+): LogAdjustment {
+  const line = overrides && buildIngredientLine(overrides);
+  return { id: `ingredient-${lineIndex ?? line?.name}`, target: "ingredient", lineIndex, line };
+}
+
+export function buildSaltAdjustment(saltGrams: string): LogAdjustment {
+  return { id: "salt", target: "salt", saltGrams };
+}
+
+/** The `id` defaults to the name. */
+export function buildSpiceStock({
+  name = "Cumin",
+  ...overrides
+}: Partial<SpiceStock> = {}): SpiceStock {
+  return { id: name, name, inStock: true, openedOn: null, note: null, ...overrides };
 }

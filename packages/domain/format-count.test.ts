@@ -1,0 +1,13 @@
+import { formatCount } from "./format-count";
+
+test.each([
+  [0, "0 logs"],
+  [1, "1 log"],
+  [1200, "1,200 logs"],
+])("formats %i as %s", (count, expected) => {
+  expect(formatCount(count, "log")).toBe(expected);
+});
+
+test("takes an irregular plural", () => {
+  expect(formatCount(2, "leaf", "leaves")).toBe("2 leaves");
+});
