@@ -1,0 +1,44 @@
+import { buildIngredientLine, buildRecipe, buildSpiceLine, buildStep } from "../test/builders";
+import { getMessages } from "../test/get-messages";
+import {
+  blendDraftSchema,
+  blendFormSchema,
+  NEW_BLEND_FORM_VALUES,
+  toBlendFormValues,
+} from "./blend-form";
+
+const values = { ...NEW_BLEND_FORM_VALUES, name: "Keema", spices: [buildSpiceLine()] };
+
+test("starts a blend with 2 servings and 0.8% salt", () => {
+  expect(blendFormSchema.parse(values)).toMatchObject({ baseServings: 2, saltPercent: "4/5" });
+});
+
+test("requires a name and a spice", () => {
+  expect(getMessages(blendFormSchema, NEW_BLEND_FORM_VALUES)).toEqual({
+    name: "Enter a name",
+    spices: "Add at least one spice",
+  });
+});
+
+test.each([
+  ["saltPercent", "Enter a percentage", ""],
+  ["saltPercent", "Use 3% or less", "3.1"],
+  ["baseServings", "Choose 1 to 20 servings", 21],
+  ["spices", "A blend can have up to 100 spices", Array(101).fill(buildSpiceLine())],
+  ["ingredients", "A blend can have up to 100 ingredients", Array(101).fill(buildIngredientLine())],
+  ["steps", "A blend can have up to 100 steps", Array(101).fill(buildStep())],
+])("rejects %s with %j", (field, expected, value) => {
+  expect(getMessages(blendFormSchema, { ...values, [field]: value })).toEqual({
+    [field]: expected,
+  });
+});
+
+test("gives back an unedited recipe", () => {
+  const recipe = { ...buildRecipe({ saltPercent: "133/100" }), name: "Keema" };
+  expect(blendFormSchema.parse(toBlendFormValues(recipe))).toEqual(recipe);
+});
+
+test("keeps unfinished text in a draft", () => {
+  const draft = { ...NEW_BLEND_FORM_VALUES, name: "Keema ", saltPercent: "1/" };
+  expect(blendDraftSchema.parse(draft)).toEqual(draft);
+});
