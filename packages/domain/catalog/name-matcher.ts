@@ -4,11 +4,16 @@ import type { NamedItem } from "./filter-by-name";
 
 const CANONICAL_WORDS = new Map(
   Object.entries({
+    cardamom: ["cardamon", "cardomom"],
     chilli: ["chili", "chile", "chilly", "chilie", "chillie"],
+    cinnamon: ["cinamon"],
+    coriander: ["corriander"],
+    cumin: ["cummin"],
     dal: ["daal", "dhal", "dahl"],
     dried: ["dry"],
     ground: ["powder", "powdered"],
     leaf: ["leave"],
+    turmeric: ["tumeric"],
     yogurt: ["yoghurt"],
   }).flatMap(([word, variants]) => variants.map((variant) => [variant, word] as const)),
 );
@@ -69,6 +74,7 @@ export function createNameMatcher<Item extends NamedItem>(items: Item[]) {
   };
 }
 
-function isKeyword(word: string): boolean {
+/** Takes a word from `splitIntoWords`. */
+export function isKeyword(word: string): boolean {
   return !DESCRIPTOR_WORDS.has(word);
 }

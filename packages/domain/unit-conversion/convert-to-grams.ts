@@ -5,7 +5,8 @@ import { matchIngredient } from "./ingredient-table";
 import {
   GRAMS_PER_UNIT,
   type IngredientMeasure,
-  MILLILITERS_PER_CUP,
+  isVolumeUnit,
+  isWeightUnit,
   MILLILITERS_PER_UNIT,
 } from "./ingredient-units";
 
@@ -25,8 +26,9 @@ export function convertToGrams(measure: IngredientMeasure): GramConversion | nul
   if (measure.unit === "g") return { grams: measure.amount, estimateText: null };
 
   const amount = toFraction(measure.amount);
-  const exactUnitGrams = GRAMS_PER_UNIT[measure.unit];
-  if (exactUnitGrams) return { grams: roundGrams(amount.mul(exactUnitGrams)), estimateText: null };
+  if (isWeightUnit(measure.unit)) {
+    return { grams: roundGrams(amount.mul(GRAMS_PER_UNIT[measure.unit])), estimateText: null };
+  }
 
   const unitWeight = estimateUnitWeight(measure);
   if (!unitWeight) return null;
@@ -41,9 +43,8 @@ function estimateUnitWeight({ name, unit }: IngredientMeasure) {
   if (!match) return null;
   const { cupGrams, canGrams, piece } = match.item;
 
-  const milliliters = MILLILITERS_PER_UNIT[unit];
-  if (milliliters && cupGrams) {
-    const grams = new Fraction(cupGrams * milliliters, MILLILITERS_PER_CUP);
+  if (isVolumeUnit(unit) && cupGrams) {
+    const grams = new Fraction(cupGrams * MILLILITERS_PER_UNIT[unit], MILLILITERS_PER_UNIT.cup);
     return { grams, singular: unit, plural: unit === "cup" ? "cups" : unit };
   }
   if (unit === "can" && canGrams) {

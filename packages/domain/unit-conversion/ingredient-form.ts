@@ -46,7 +46,11 @@ export const ingredientFormSchema = fieldsSchema
       context.addIssue({ code: "custom", path: [field], message });
     }
   })
-  .transform((values) => ({ ...values, grams: parseGrams(values).result.data ?? "" }))
+  .transform((values) => ({
+    name: values.name,
+    grams: parseGrams(values).result.data ?? "",
+    countsForSalt: values.countsForSalt,
+  }))
   .pipe(ingredientLineSchema);
 
 /** Returns the sheet's initial values for a saved, partly known or new line. */

@@ -22,18 +22,13 @@ export interface IngredientMeasure {
   unit: IngredientUnit;
 }
 
-export const GRAMS_PER_UNIT: Partial<Record<IngredientUnit, string>> = {
-  g: "1",
-  kg: "1000",
-  oz: "28.349523125",
-  lb: "453.59237",
-};
+export const GRAMS_PER_UNIT = { g: "1", kg: "1000", oz: "28.349523125", lb: "453.59237" };
+export const MILLILITERS_PER_UNIT = { ml: 1, tsp: 5, tbsp: 15, cup: 240 };
 
-export const MILLILITERS_PER_CUP = 240;
+export function isWeightUnit(unit: string): unit is keyof typeof GRAMS_PER_UNIT {
+  return unit in GRAMS_PER_UNIT;
+}
 
-export const MILLILITERS_PER_UNIT: Partial<Record<IngredientUnit, number>> = {
-  ml: 1,
-  tsp: 5,
-  tbsp: 15,
-  cup: MILLILITERS_PER_CUP,
-};
+export function isVolumeUnit(unit: string): unit is keyof typeof MILLILITERS_PER_UNIT {
+  return unit in MILLILITERS_PER_UNIT;
+}

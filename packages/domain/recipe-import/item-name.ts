@@ -1,0 +1,65 @@
+import { createNameMatcher, isKeyword, splitIntoWords } from "../catalog/name-matcher";
+import { SPICE_CATALOG } from "../catalog/spice-catalog";
+import { matchIngredient } from "../unit-conversion/ingredient-table";
+import { applyRewrites, type Rewrite, toLineName } from "./normalize-line";
+
+export const matchSpice = createNameMatcher(SPICE_CATALOG);
+
+const PARENTHETICAL = /\([^)]*\)*|\[[^\]]*\]?/g;
+const LEADING_FILLER =
+  /^(?:[ ,.:/)-]|(?:or|of|x|an?|to|sized?|pieces?|knob|cans?|tins?|jars?|pack\w*|bags?)\b)+/i;
+const CLAUSE_BOUNDARY = new RegExp(
+  `[,;:]|\\. | - | (?=(?:${[
+    "for|to|with|in|from|as|such|like|if|plus|per|about|optional|preferably|adjust|divided",
+    "of (?:your|any|choice)|or (?:to|as|more|less)|cut|drained|rinsed|washed|soaked|\\w+ly \\w+ed",
+    "(?:chopped|diced|sliced|minced|grated|crushed|cubed|peeled|melted|whisked|slit)(?= and| or|,|$)",
+  ].join("|")})\\b)`,
+  "i",
+);
+const NAME_REWRITES: Rewrite[] = [
+  [/ {2,}/g, " "],
+  [/(?:[ .)/-]|\b(?:of|or|and)\b)+$/i, ""],
+];
+/** Known names that can also qualify the noun of a later alternative: "chicken or beef stock". */
+const QUALIFIER = /^(?:chicken|beef|lamb|fish|coconut|mustard|sesame|peanut|almond|rice)$/i;
+
+export interface ItemName {
+  /** The first of any alternatives, without remarks. */
+  name: string;
+  /** The remarks, which can name a form: "coriander (seeds)". */
+  note: string;
+  hasMultipleItems: boolean;
+}
+
+export function isKnownName(name: string): boolean {
+  return Boolean(matchSpice(name)?.isExact || matchIngredient(name)?.isExact);
+}
+
+/** Parses what is left of a line once its measures are removed. */
+export function parseItemName(description: string): ItemName {
+  const text = description
+    .replace(PARENTHETICAL, " ")
+    .replace(LEADING_FILLER, "")
+    .replace(/\bbone in\b/i, "bone-in")
+    .trim();
+  const clauses = text.split(CLAUSE_BOUNDARY);
+  // In "boneless, skinless chicken", the name does not end at the first comma.
+  const nameLength = clauses.findIndex((clause) => splitIntoWords(clause).some(isKeyword)) + 1;
+  const name = applyRewrites(clauses.slice(0, nameLength).join(" "), NAME_REWRITES);
+  const parts = text.split(/[,;&+]| and /i);
+
+  return {
+    name: toLineName(selectFirstAlternative(name).toLowerCase()),
+    note: [...clauses.slice(nameLength), ...(description.match(PARENTHETICAL) ?? [])].join(" "),
+    hasMultipleItems:
+      parts.length > 1 && !isKnownName(parts.join(" ")) && parts.filter(isKnownName).length > 1,
+  };
+}
+
+function selectFirstAlternative(name: string): string {
+  const [first = "", ...others] = name.split(/ (?:and\/)?or | ?\/ ?/i);
+  const last = others.at(-1);
+  if (!last) return first;
+  const isComplete = (matchSpice(first) || matchIngredient(first)) && !QUALIFIER.test(first);
+  return isComplete ? first : [first, ...last.split(" ").slice(1)].join(" ");
+}

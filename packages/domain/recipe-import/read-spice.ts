@@ -1,0 +1,83 @@
+import { toMeasurableQuantity } from "../amounts/spoons";
+import { type CatalogSpice, findCatalogSpice } from "../catalog/spice-catalog";
+import type { StockSpice } from "../catalog/suggest-spices";
+import { toSpiceLineFormValues } from "../forms/spice-line-form";
+import { toAmount, toFraction } from "../model/amount";
+import { type Quantity, SPICE_UNITS, spiceLineSchema } from "../model/recipe";
+import { getNameKey } from "../name-key";
+import { GRAMS_PER_UNIT, MILLILITERS_PER_UNIT } from "../unit-conversion/ingredient-units";
+import type { Measure } from "./extract-measures";
+import { matchSpice } from "./item-name";
+import type { ParsedItem } from "./parse-item";
+import type { DoubtReason, LineOutcome } from "./review";
+
+/** What a name means when it is counted: "1 cinnamon" is a stick. */
+const COUNTED_FORMS: Record<string, string> = {
+  Cinnamon: "Cinnamon stick",
+  "Kashmiri chilli": "Dried red chilli",
+};
+const COLOR_WORD = /\b(?:red|green|white|yellow|brown)\b/i;
+
+export interface SpiceContext {
+  stock: readonly StockSpice[];
+  isTempering: boolean;
+}
+
+export function readSpice(item: ParsedItem, { stock, isTempering }: SpiceContext): LineOutcome {
+  const [measure] = item.measures;
+  const quantity = measure && toQuantity(measure);
+  const { name, spice } = identifySpice(item, quantity);
+  const stockItem = findStockItem(stock, item.name, name);
+  const line = {
+    name: stockItem?.name ?? name,
+    ...(quantity ?? { amount: spice?.amount ?? "1", unit: spice?.unit ?? "tsp" }),
+    phase: isTempering ? "tempering" : (spice?.phase ?? "powder"),
+    stockId: stockItem?.id ?? null,
+  };
+
+  const reason =
+    item.doubt ??
+    findUnitDoubt(quantity, spice) ??
+    (spiceLineSchema.safeParse(line).success ? null : "outOfRange");
+  if (!reason) return { kind: "spice", line };
+  const values = toSpiceLineFormValues(line);
+  return { kind: "doubtful", reason, draft: { target: "spice", values } };
+}
+
+/** A variety that the catalog lacks, such as "ancho chilli powder", keeps its own name. */
+function identifySpice({ name, note }: ParsedItem, quantity?: Quantity) {
+  const match = matchSpice(name, note);
+  if (!match) return { name, spice: undefined };
+
+  const countedForm = quantity?.unit === "piece" && COUNTED_FORMS[match.item.name];
+  const spice = (countedForm && findCatalogSpice(countedForm)) || match.item;
+  const [color = ""] = COLOR_WORD.exec(name.toLowerCase()) ?? [];
+  const isKnownColor = [spice.name, ...spice.otherNames].join().toLowerCase().includes(color);
+  return { name: match.isExact && isKnownColor ? spice.name : name, spice };
+}
+
+function findStockItem(stock: readonly StockSpice[], writtenName: string, name: string) {
+  const getIdentity = (spiceName: string) => findCatalogSpice(spiceName) ?? getNameKey(spiceName);
+  const identity = getIdentity(name);
+  const items = stock.filter((item) => getIdentity(item.name) === identity);
+  return items.find((item) => getNameKey(item.name) === getNameKey(writtenName)) ?? items[0];
+}
+
+function toQuantity({ amount, unit, isImprecise }: Measure): Quantity | undefined {
+  if (isImprecise) return undefined;
+  const spiceUnit = SPICE_UNITS.find((candidate) => candidate === unit);
+  if (spiceUnit) return { amount, unit: spiceUnit };
+  // A length describes one stick: "2 inch cinnamon".
+  if (unit === "inch") return { amount: "1", unit: "piece" };
+
+  const value = toFraction(amount);
+  if (unit === "oz") return { amount: toAmount(value.mul(GRAMS_PER_UNIT.oz).round(1)), unit: "g" };
+  if (unit !== "ml" && unit !== "cup") return undefined;
+  const tablespoons = value.mul(MILLILITERS_PER_UNIT[unit]).div(MILLILITERS_PER_UNIT.tbsp);
+  return toMeasurableQuantity({ amount: toAmount(tablespoons), unit: "tbsp" });
+}
+
+/** A count of a spice that is never counted, as in "2 turmeric", has lost its unit. */
+function findUnitDoubt(quantity?: Quantity, spice?: CatalogSpice): DoubtReason | null {
+  return !quantity || (quantity.unit === "piece" && spice?.unit !== "piece") ? "unknownUnit" : null;
+}
