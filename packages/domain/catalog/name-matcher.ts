@@ -29,14 +29,17 @@ export function splitIntoWords(text: string): string[] {
 /** Words for size, quality and preparation, which do not change what a name refers to. */
 const DESCRIPTOR_WORDS = new Set(
   splitIntoWords(`a an the of and some few about approx each total optional x
-    small medium med large big size sized long whole half seed pod root piece
-    fresh freshly ripe raw organic good quality plain pure frozen canned tinned mild hot warm cold
+    small medium med large big size sized long fat whole half seed pod root piece strand blade
+    fresh freshly ripe raw organic good quality plain pure frozen canned tinned mild sweet hot warm cold
     red white yellow brown green boneless skinless bone in skin on lean
-    fine finely coarse coarsely roughly thinly lightly cracked crushed toasted roasted
+    fine finely coarse coarsely roughly thinly lightly broken cracked crushed toasted roasted
     chopped diced sliced minced grated cubed peeled pureed halved quartered slit beaten melted`),
 );
 
-export interface NameMatch<Item> {
+/** A longer note is a remark, such as "toast it first if you have whole seeds". */
+const MAX_NOTE_WORD_COUNT = 4;
+
+interface NameMatch<Item> {
   item: Item;
   /** False when only the last word is accounted for: "cherry tomatoes" is some kind of tomato. */
   isExact: boolean;
@@ -54,7 +57,9 @@ export function createNameMatcher<Item extends NamedItem>(items: Item[]) {
 
   return (name: string, note = ""): NameMatch<Item> | undefined => {
     const nameWords = splitIntoWords(name);
-    const allWords = [...nameWords, ...splitIntoWords(note)];
+    const noteWords = splitIntoWords(note);
+    const allWords =
+      noteWords.length > MAX_NOTE_WORD_COUNT ? nameWords : [...nameWords, ...noteWords];
     const keywords = nameWords.filter(isKeyword);
     let bestMatch: NameMatch<Item> | undefined;
     let bestScore = 0;

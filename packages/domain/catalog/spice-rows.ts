@@ -135,6 +135,8 @@ export const SPICE_ROWS_BY_PHASE: Record<SpicePhase, SpiceRow[]> = {
     ["Sambar powder", "#C86A28", "1", "tbsp", ["sambar masala", "sambhar powder"]],
     ["Tandoori masala", "#C2452D", "1", "tbsp", ["tandoori spice", "tandoori powder"]],
     ["Chana masala", "#85502E", "2", "tsp", ["chole masala"]],
+    ["Oregano", "#7F8F55", "1/2", "tsp", ["dried oregano"]],
+    ["Thyme", "#76875F", "1/2", "tsp", ["dried thyme"]],
     ["Anardana", "#86393C", "1", "tsp", ["pomegranate powder"]],
   ],
   finishing: [

@@ -6,19 +6,10 @@ import {
   isProse,
   type Section,
   startsWithInstruction,
+  startsWithNumber,
 } from "./line-patterns";
-import { stripMarkup } from "./normalize-line";
 import { type ParsedItem, parseItem } from "./parse-item";
-import { isSalt } from "./read-item";
-
-/** A shorter line was ended by its author, not by wrapping. */
-const MIN_WRAPPED_LENGTH = 55;
-
-interface SourceLine {
-  sourceText: string;
-  /** Without markup. */
-  text: string;
-}
+import { isContinuation, type SourceLine } from "./source-lines";
 
 type LineRole =
   | { role: "item"; item: ParsedItem; heading: string }
@@ -33,14 +24,6 @@ interface ParserState {
   hasName: boolean;
   /** The sections whose headings are still to come. The start of any other is inferred. */
   laterSections: Section[];
-}
-
-export function splitIntoLines(text: string): SourceLine[] {
-  return text
-    .split(/[\n\r\u2028\u2029]/)
-    .map((line) => line.trim())
-    .filter((sourceText) => sourceText !== "")
-    .map((sourceText) => ({ sourceText, text: stripMarkup(sourceText) }));
 }
 
 /** Assigns each line its role in the recipe, and joins the lines of a wrapped step. */
@@ -67,7 +50,9 @@ export function classifyLines(lines: SourceLine[], servingsLineIndex: number): C
       continue;
     }
 
-    const role: LineRole = sectionStart ? { role: "heading" } : classifyLine(line.text, state);
+    const role: LineRole = sectionStart
+      ? { role: "heading" }
+      : classifyLine(line, state, previousLine);
     updateState(state, role, line.text);
     const isServings = index === servingsLineIndex && role.role === "extraText";
     classifiedLines.push({ ...line, ...(isServings ? { role: "servings" } : role) });
@@ -82,45 +67,48 @@ function updateState(state: ParserState, { role }: LineRole, text: string): void
   if (role === "step" && !state.laterSections.includes("steps")) state.section = "steps";
 }
 
-function classifyLine(text: string, state: ParserState): LineRole {
-  const { section, heading, laterSections } = state;
+function classifyLine(
+  line: SourceLine,
+  state: ParserState,
+  previousLine?: ClassifiedLine,
+): LineRole {
+  const { section, heading } = state;
+  const { text, sourceText } = line;
   if (section === "notes" || isMetadata(text)) return { role: "extraText" };
-  if (isGroupHeading(text)) return { role: "heading" };
 
-  if (startsWithInstruction(text) && section !== "introduction") return { role: "step" };
-  if (isProse(text)) {
-    if (section === "introduction") return { role: "extraText" };
-    if (section === "steps" || !laterSections.includes("steps")) return { role: "step" };
-  }
+  // The title "Dal tadka" would otherwise pass for a heading.
+  const canBeName = section === "introduction" && !state.hasName && !/^for |:$/i.test(text);
+  if (!canBeName && (isGroupHeading(text) || /^#+ /.test(sourceText))) return { role: "heading" };
+  if (section === "introduction" && isProse(text)) return { role: "extraText" };
+  if (section !== "introduction" && isStep(line, state, previousLine)) return { role: "step" };
 
   const item = parseItem(text);
-  if (section === "ingredients" || isUnlistedItem(text, item, state)) {
+  if (section === "ingredients" || isUnlistedItem(item, state))
     return { role: "item", item, heading };
-  }
   if (section === "steps") return { role: "step" };
-  return { role: state.hasName ? "extraText" : "name" };
+  return { role: canBeName ? "name" : "extraText" };
+}
+
+function isStep(
+  { text, sourceText }: SourceLine,
+  state: ParserState,
+  previousLine?: ClassifiedLine,
+): boolean {
+  if (state.section === "steps") return !startsWithNumber(text);
+  if (startsWithInstruction(text)) return true;
+  if (state.laterSections.includes("steps")) return false;
+  const startsNumberedList =
+    previousLine?.role === "item" && /^(?:1[.)] |step 1\b)/i.test(sourceText);
+  return startsNumberedList || isProse(text);
 }
 
 /** Detects an ingredient line that is not under an ingredients heading. */
 function isUnlistedItem(
-  text: string,
-  { name, measures: [measure] }: ParsedItem,
+  { name, note, measures: [measure] }: ParsedItem,
   state: ParserState,
-) {
-  const isKnown = isKnownName(name) || isSalt(name);
-  if (state.section === "steps") return isKnown && /^\p{N}/u.test(text);
-  if (state.laterSections.includes("ingredients")) return isKnown && !!measure;
-  return measure
-    ? isKnown || measure.unit !== "piece"
-    : isKnown && (state.hasName || / to taste/i.test(text));
-}
-
-function isContinuation(previousLine: SourceLine, line: SourceLine): boolean {
-  const isUnfinished =
-    previousLine.text.length >= MIN_WRAPPED_LENGTH && !/[.!?:)]/.test(previousLine.text.slice(-1));
-  return (
-    isUnfinished &&
-    /^[\p{Ll}\d(]/u.test(line.text) &&
-    line.sourceText.startsWith(line.text.slice(0, 3))
-  );
+): boolean {
+  const isListNext =
+    state.section === "introduction" && !state.laterSections.includes("ingredients");
+  if (isKnownName(name)) return !!measure || (isListNext && (state.hasName || /taste/i.test(note)));
+  return !!measure && measure.unit !== "piece" && (isListNext || note === "");
 }

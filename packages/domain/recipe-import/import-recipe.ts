@@ -1,13 +1,14 @@
 import { match } from "ts-pattern";
 import type { StockSpice } from "../catalog/suggest-spices";
 import { formatCount } from "../format-count";
-import { type ClassifiedLine, classifyLines, splitIntoLines } from "./classify-lines";
+import { type ClassifiedLine, classifyLines } from "./classify-lines";
 import { applyListLimits } from "./edit-review";
 import { toLineName } from "./normalize-line";
 import { readItem } from "./read-item";
 import { readServings } from "./read-servings";
 import { readSteps } from "./read-steps";
 import type { ImportReview, LineOutcome } from "./review";
+import { splitIntoLines } from "./source-lines";
 
 const MAX_TEXT_LENGTH = 20_000;
 
@@ -31,7 +32,7 @@ export function importRecipe(text: string, stock: readonly StockSpice[]): Import
     isSkipped: false,
     ...readLine(line, stock),
   }));
-  const name = toLineName(title.replace(/^(?:title|recipe): |[ (,–-]+serves\b.*|:$/gi, ""));
+  const name = toLineName(title.replace(/^(?:title|recipe): |[ (,–-]{1,3}serves\b.*/gi, ""));
   return { ok: true, review: { name, ...servings, entries: applyListLimits(entries) } };
 }
 

@@ -7,17 +7,18 @@ export const matchSpice = createNameMatcher(SPICE_CATALOG);
 
 const PARENTHETICAL = /\([^)]*\)*|\[[^\]]*\]?/g;
 const LEADING_FILLER =
-  /^(?:[ ,.:/)-]|(?:or|of|x|an?|to|sized?|pieces?|knob|cans?|tins?|jars?|pack\w*|bags?)\b)+/i;
+  /^(?:[ ,.:/)-]|(?:or|of|x|an?|to|sized?|pieces?|pcs?|knob|cans?|tins?|jars?|pack\w*|bags?)\b)+/i;
 const CLAUSE_BOUNDARY = new RegExp(
   `[,;:]|\\. | - | (?=(?:${[
     "for|to|with|in|from|as|such|like|if|plus|per|about|optional|preferably|adjust|divided",
     "of (?:your|any|choice)|or (?:to|as|more|less)|cut|drained|rinsed|washed|soaked|\\w+ly \\w+ed",
-    "(?:chopped|diced|sliced|minced|grated|crushed|cubed|peeled|melted|whisked|slit)(?= and| or|,|$)",
+    "(?:chopped|diced|sliced|minced|grated|crushed|cubed|peeled|melted|whisked|slit)(?= and| or| into| \\w+ly|,|$)",
   ].join("|")})\\b)`,
   "i",
 );
 const NAME_REWRITES: Rewrite[] = [
-  [/ {2,}/g, " "],
+  [/[ \p{S}\p{C}]+|\uFE0F/gu, " "],
+  [/^(?:\w+ )?salt (?:and|&) /i, ""],
   [/(?:[ .)/-]|\b(?:of|or|and)\b)+$/i, ""],
 ];
 /** Known names that can also qualify the noun of a later alternative: "chicken or beef stock". */
@@ -31,8 +32,12 @@ export interface ItemName {
   hasMultipleItems: boolean;
 }
 
+export function isSalt(name: string): boolean {
+  return /\b(?:salt|namak)(?: flakes)? *$/i.test(name) && !matchSpice(name)?.isExact;
+}
+
 export function isKnownName(name: string): boolean {
-  return Boolean(matchSpice(name)?.isExact || matchIngredient(name)?.isExact);
+  return isSalt(name) || Boolean(matchSpice(name)?.isExact || matchIngredient(name)?.isExact);
 }
 
 /** Parses what is left of a line once its measures are removed. */
@@ -52,7 +57,9 @@ export function parseItemName(description: string): ItemName {
     name: toLineName(selectFirstAlternative(name).toLowerCase()),
     note: [...clauses.slice(nameLength), ...(description.match(PARENTHETICAL) ?? [])].join(" "),
     hasMultipleItems:
-      parts.length > 1 && !isKnownName(parts.join(" ")) && parts.filter(isKnownName).length > 1,
+      parts.length > 1 &&
+      !matchIngredient(parts.join(" "))?.isExact &&
+      parts.filter(isKnownName).length > 1,
   };
 }
 

@@ -9,6 +9,8 @@ import type { DoubtReason } from "./review";
 
 const PINCHES_PER_TEASPOON = 16;
 const COUNTED_UNITS: MeasureUnit[] = ["piece", "can", "package", "bunch", "head"];
+/** Precedes a measure of something else: "1 cup yogurt or 100 g cream". */
+const OTHER_ITEM_INFIX = /\w.*\b(?:or|with|from) /i;
 
 interface ItemWeight {
   conversion: GramConversion | null;
@@ -40,9 +42,8 @@ export function calculateWeight(item: ParsedItem): ItemWeight {
   if (!first) return { conversion: null, doubt: null };
 
   const firstWeight = convertMeasure(name, first);
-  // A measure that follows "<name> or" belongs to a substitute.
   const sizes = others.filter(
-    ({ startIndex }) => !/\w.* or /i.test(text.slice(first.endIndex, startIndex)),
+    ({ startIndex }) => !OTHER_ITEM_INFIX.test(text.slice(first.endIndex, startIndex)),
   );
   const size =
     sizes.find(({ unit }) => isWeightUnit(unit)) ??

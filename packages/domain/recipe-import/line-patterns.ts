@@ -20,7 +20,8 @@ const SECTION_HEADINGS: [Section, RegExp][] = [
   [
     "steps",
     createHeadingPattern(
-      "(?:directions?|instructions?|method|steps|preparation|procedure|process)(?: for .*)?",
+      String.raw`(?:\w+ )?(?:directions|instructions)(?: for .*)?`,
+      "direction|instruction|method|steps|preparation|procedure|process",
       "how to (?:make|cook|prepare).*",
     ),
   ],
@@ -28,13 +29,13 @@ const SECTION_HEADINGS: [Section, RegExp][] = [
     "notes",
     createHeadingPattern(
       String.raw`(?:\S+ )?(?:notes?|tips?)(?: (?:and|&) \w+)?|nutrition.*`,
-      "equipment|video|storage|variations?|comments?",
+      String.raw`\S*(?:equipment|utensils)(?: needed)?|video|storage|variations?|comments[ \d]*`,
     ),
   ],
 ];
 
 const GROUP_HEADING = createHeadingPattern(
-  "(?:for|to) [^.,:]+",
+  "for the [^.,:]+|for(?: [^ .,:]+){1,4}|to(?! taste)(?: [^ .,:]+){1,3}",
   "(?:whole |ground |powdered |dry |other |main )?(?:spices|spice powders|ingredients)",
   String.raw`(?:\w+ )?(?:marinade|marination|tadka|tarka|tempering|gravy|garnish(?:es)?|toppings?)`,
   "sauce|curry|masala|base|paste|spice (?:mix|blend|paste)|optional|others?",
@@ -43,9 +44,9 @@ const GROUP_HEADING = createHeadingPattern(
 const METADATA = new RegExp(
   `^(?:${[
     String.raw`(?:prep\w*|cook\w*|total|active|rest\w*|soak\w*|marinat\w*) time\b`,
-    String.raw`(?:prep|cook|total):? ?\d+ ?\w+$|ready in \d`,
+    String.raw`(?:prep:?|cook:|total:?) ?\d+ ?\w+|ready in \d`,
     "(?:course|cuisine|category|author|keywords?|calories|diet|difficulty|source|notes?|tip) ?:",
-    String.raw`(?:course|cuisine|author|calories|serves|servings|yields?)\b|makes:? \d`,
+    String.raw`(?:course|cuisine|author|calories|servings|yields?)\b|(?:serves|serving|makes|feeds|portions)\W*(?:\d|\w*$)`,
     String.raw`us customary|metric$|imperial$|\dx ?(?:\dx|$)|cook mode|prevent your screen`,
     "(?:print|pin|save|rate|share)(?: this)?(?: recipe|$)|jump to|advertisement|https?:",
     String.raw`[\d.]+ (?:from \d+ |stars?$|ratings?\b|reviews?\b)`,
@@ -57,7 +58,7 @@ const METADATA = new RegExp(
 const COOKING_VERBS = `add allow bake blend boil bring chop combine cook cover cut dice drain finish
   fry grind heat leave let marinate melt mix once place pour preheat put reduce remove rinse roast
   saute sauté season serve simmer soak sprinkle stir then toast transfer wash when whisk now first
-  meanwhile next finally take`;
+  meanwhile next finally take mash peel slice turn`;
 const INSTRUCTION_START = new RegExp(
   `^(?:${COOKING_VERBS.split(/\s+/).join("|")}|in an?|garnish with|pressure cook),? `,
   "i",
@@ -84,9 +85,13 @@ export function startsWithInstruction(line: string): boolean {
   return INSTRUCTION_START.test(line);
 }
 
+export function startsWithNumber(line: string): boolean {
+  return /^\p{N}/u.test(line);
+}
+
 /** Detects running text, as opposed to a list item or a title. */
 export function isProse(line: string): boolean {
-  if (/^\p{N}/u.test(line)) return false;
+  if (startsWithNumber(line)) return false;
   const wordCount = line.replace(/\([^()]*\)/g, "").split(" ", 16).length;
   return wordCount > 15 || (wordCount > 6 && /[.!?]$/.test(line));
 }

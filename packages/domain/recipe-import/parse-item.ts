@@ -9,16 +9,18 @@ const MAX_PARSED_LENGTH = 160;
 
 /** Brings the many ways to write a line into the form "amount unit name, note". */
 const ITEM_REWRITES: Rewrite[] = [
+  [/ ?\| ?/g, " "],
   // Numbers that are not this item's amount: substitutes, references, cutting sizes, fat content.
   [/\( ?(?:or|sub\w*)\b[^)]*\)?/gi, ""],
   [/\b(?:into|in|notes?|step) \d[\d ./x-]*(?:inch(?:es)?|cm)?|\d[\d.,-]* ?%/gi, ""],
   [/^(?:about|around|approx\w*\.?|roughly|optional:?) /i, ""],
-  [/^(?:an? |1[ -])?half(?![ -](?:and|&))(?: of)?(?: an?)? /i, "1/2 "],
+  [/(?<=^|[:-] |\bof )(?:an? |1[ -])?half(?![ -](?:and|&))(?: of)?(?: an?)? /i, "1/2 "],
   [/^(?:an? |1[ -])?quarter(?: of)?(?: an?)? /i, "1/4 "],
-  [/^an? (?!few|little|bit|couple|lot|\d)/i, "1 "],
+  [/^an? (?!few|little|bit|couple|lot|\d)|\ba (?=pinch|handful)/i, "1 "],
+  [/^(\D+) [x×] ?(?=\d)/i, "$1 "],
   [/^(?=(?:\w+ )?(?:pinch|dash|splash|knob|handful|thumb|bunch|sprig|squeeze of)\b)(?!\d)/i, "1 "],
   // "Cumin - 1 tsp, toasted" becomes "1 tsp Cumin, toasted".
-  [/^(?!\.\d)(\D+?)[ :=(,-]+(\.?\d(?:,\d|[^,()])*)\)?/, "$2 $1"],
+  [/^(?!\.\d)(\D{1,70}?)[ :=(,-]{1,5}(\.?\d(?:,\d|[^,()])*)\)?/, "$2 $1"],
   [/(\d) (?:level|scant|heap\w+|rounded|generous|good) /i, "$1 "],
   [
     /(\d) (small|medium|large|big) (pinch|handful|bunch|head|knob|thumb|piece|can|tin)(\w*)(?: of\b)?/i,
@@ -29,6 +31,8 @@ const ITEM_REWRITES: Rewrite[] = [
 const HEAPED_MEASURE = /\b(?:heap(?:ed|ing)|rounded)\b/i;
 const ADDED_AMOUNT =
   /(?:\+|&|\bplus|\band) ?\d|[a-z)] [x×] ?\d|^[\d ]+(?:lb|pound)s?\.? \d+ (?:oz|ounce)/i;
+const PER_SERVING_AMOUNT = /\bper (?:person|serving|portion|head)\b/i;
+const ALTERNATIVE_AMOUNT = /\(or [\d ./]+(?:tb?sp\.?|\w+spoons?)?(?:\)| if| for)/i;
 const FRACTION_DENOMINATORS = [2, 3, 4, 8, 16];
 
 /** A line of the ingredient list, before it is known to be a spice or an ingredient. */
@@ -53,16 +57,22 @@ export function parseItem(line: string): ParsedItem {
 
 function findDoubt(item: Omit<ParsedItem, "doubt">, normalizedText: string): DoubtReason | null {
   const [measure] = item.measures;
-  if (item.hasMultipleItems) return "multipleItems";
   if (!measure) return "missingAmount";
+  if (item.hasMultipleItems) return "multipleItems";
   if (measure.isRange || isRangeOfMeasures(item)) return "amountRange";
+  if (ALTERNATIVE_AMOUNT.test(normalizedText)) return "amountRange";
+  if (PER_SERVING_AMOUNT.test(item.text)) return "amountPerServing";
   if (isAmbiguous(measure, item) || ADDED_AMOUNT.test(item.text)) return "ambiguousAmount";
   return HEAPED_MEASURE.test(normalizedText) ? "impreciseMeasure" : null;
 }
 
-/** Detects "750 g to 1 kg". */
+/** Detects "750 g to 1 kg" and "1 tsp or 2 tsp", but not "500 g or 1 lb". */
 function isRangeOfMeasures({ text, measures: [first, second] }: Omit<ParsedItem, "doubt">) {
-  return !!second && /^ ?(?:-|to) ?$/i.test(text.slice(first?.endIndex, second.startIndex));
+  if (!first || !second) return false;
+  const separator = text.slice(first.endIndex, second.startIndex).trim().toLowerCase();
+  return (
+    separator === "-" || separator === "to" || (separator === "or" && first.unit === second.unit)
+  );
 }
 
 function isAmbiguous(measure: Measure, { text, name }: Omit<ParsedItem, "doubt">): boolean {

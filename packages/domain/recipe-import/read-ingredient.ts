@@ -9,13 +9,13 @@ import type { ParsedItem } from "./parse-item";
 import type { LineOutcome } from "./review";
 
 /** A size affects the estimate, and says nothing once the line is in grams. */
-const SIZE_PREFIX = /^(?:(?:small|medium|large|big|sized?)[ -])+/i;
+const SIZE_PREFIX = /^(?:(?:small|medium|large|big|sized?|cloves?|cans?|tins?|of)[ -])+(?=\w)/i;
 
 /** `isGarnish` lets a line without an amount be imported with 0 g. */
 export function readIngredient(item: ParsedItem, isGarnish: boolean): LineOutcome {
   const name = toLineName(item.name.replace(SIZE_PREFIX, ""));
   const countsForSalt = getDefaultCountsForSalt(name);
-  if (isGarnish && item.doubt === "missingAmount") {
+  if (isGarnish && item.doubt === "missingAmount" && !item.hasMultipleItems) {
     return { kind: "ingredient", line: { name, grams: "0", countsForSalt }, estimateText: null };
   }
 

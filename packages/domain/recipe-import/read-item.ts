@@ -2,17 +2,16 @@ import type { StockSpice } from "../catalog/suggest-spices";
 import { toFraction } from "../model/amount";
 import { matchIngredient } from "../unit-conversion/ingredient-table";
 import type { Measure } from "./extract-measures";
-import { matchSpice } from "./item-name";
+import { isSalt, matchSpice } from "./item-name";
 import type { ParsedItem } from "./parse-item";
 import { readIngredient } from "./read-ingredient";
 import { readSpice } from "./read-spice";
 import type { LineOutcome } from "./review";
 
-const SALT = /\b(?:salt|namak)(?: flakes)?$/i;
 const TEMPERING = /\b(?:ta[dr]h?ka|temper(?:ing)?|chh?(?:au|o)nk|[bv]agh?aa?r|phodni)\b/i;
 const GARNISH = /\bgarnish|\b(?:to|for) serv|\btopping/i;
 const FRESH_FORM =
-  /\b(?:fresh|green|chopped|minced|sliced|diced|grated|slit|garnish\w*|chill?ies)\b/i;
+  /\b(?:fresh|green|chopped|minced|sliced|diced|grated|slit|garnish\w*|chill?ies|peppers|cilantro|coriander leaves)\b/i;
 const DRIED_FORM = /\b(?:dried|dry|ground|powder(?:ed)?|seeds?|flakes)\b/i;
 const SPICE_MIX = /\b(?:masala|spices?|seasoning)(?: powder| mix| blend)?$/i;
 
@@ -22,7 +21,7 @@ export function readItem(
   heading: string,
   stock: readonly StockSpice[],
 ): LineOutcome {
-  if (isSalt(item.name)) return { kind: "notImported", reason: "salt" };
+  if (isSalt(item.name) && !item.hasMultipleItems) return { kind: "notImported", reason: "salt" };
   if (item.name === "") return readIngredient({ ...item, doubt: "unknownName" }, false);
 
   const context = `${heading} ${item.note}`;
@@ -30,10 +29,6 @@ export function readItem(
   if (kind === "ingredient") return readIngredient(item, GARNISH.test(context));
   const doubt = item.doubt ?? (kind === "possibleSpice" ? "unknownName" : null);
   return readSpice({ ...item, doubt }, { stock, isTempering: TEMPERING.test(context) });
-}
-
-export function isSalt(name: string): boolean {
-  return SALT.test(name) && !matchSpice(name)?.isExact;
 }
 
 function classifyItem({ name, note, measures: [measure] }: ParsedItem) {

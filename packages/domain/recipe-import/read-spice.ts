@@ -16,6 +16,13 @@ const COUNTED_FORMS: Record<string, string> = {
   Cinnamon: "Cinnamon stick",
   "Kashmiri chilli": "Dried red chilli",
 };
+/** What a name means when it is measured: "½ tsp cardamom" is ground. */
+const MEASURED_FORMS: Record<string, string> = {
+  "Green cardamom": "Ground cardamom",
+  Cloves: "Ground cloves",
+  Mace: "Ground mace",
+};
+const WHOLE_FORM = /\b(?:whole|pods?|seeds?|blades?|green)\b/i;
 const COLOR_WORD = /\b(?:red|green|white|yellow|brown)\b/i;
 
 export interface SpiceContext {
@@ -37,7 +44,7 @@ export function readSpice(item: ParsedItem, { stock, isTempering }: SpiceContext
 
   const reason =
     item.doubt ??
-    findUnitDoubt(quantity, spice) ??
+    (measure?.isImprecise ? "impreciseMeasure" : findUnitDoubt(quantity, spice)) ??
     (spiceLineSchema.safeParse(line).success ? null : "outOfRange");
   if (!reason) return { kind: "spice", line };
   const values = toSpiceLineFormValues(line);
@@ -49,11 +56,19 @@ function identifySpice({ name, note }: ParsedItem, quantity?: Quantity) {
   const match = matchSpice(name, note);
   if (!match) return { name, spice: undefined };
 
-  const countedForm = quantity?.unit === "piece" && COUNTED_FORMS[match.item.name];
-  const spice = (countedForm && findCatalogSpice(countedForm)) || match.item;
+  const spice =
+    WHOLE_FORM.test(`${name} ${note}`) && quantity?.unit !== "piece"
+      ? match.item
+      : findFormForUnit(match.item, quantity);
   const [color = ""] = COLOR_WORD.exec(name.toLowerCase()) ?? [];
   const isKnownColor = [spice.name, ...spice.otherNames].join().toLowerCase().includes(color);
   return { name: match.isExact && isKnownColor ? spice.name : name, spice };
+}
+
+function findFormForUnit(spice: CatalogSpice, quantity?: Quantity): CatalogSpice {
+  if (!quantity || quantity.unit === "g") return spice;
+  const forms = quantity.unit === "piece" ? COUNTED_FORMS : MEASURED_FORMS;
+  return findCatalogSpice(forms[spice.name] ?? "") ?? spice;
 }
 
 function findStockItem(stock: readonly StockSpice[], writtenName: string, name: string) {
@@ -64,7 +79,7 @@ function findStockItem(stock: readonly StockSpice[], writtenName: string, name: 
 }
 
 function toQuantity({ amount, unit, isImprecise }: Measure): Quantity | undefined {
-  if (isImprecise) return undefined;
+  if (isImprecise && unit !== "pinch") return undefined;
   const spiceUnit = SPICE_UNITS.find((candidate) => candidate === unit);
   if (spiceUnit) return { amount, unit: spiceUnit };
   // A length describes one stick: "2 inch cinnamon".

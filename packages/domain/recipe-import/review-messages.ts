@@ -4,6 +4,7 @@ import type { DoubtReason, OmissionReason, ServingsDoubt } from "./review";
 export const DOUBT_MESSAGES: Record<DoubtReason, string> = {
   missingAmount: "No amount is given",
   amountRange: "Choose one amount",
+  amountPerServing: "This is for one serving, so enter the total",
   ambiguousAmount: "The amount can be read in more than one way",
   impreciseMeasure: "This is a rough measure, so check the amount",
   multipleItems: "This line lists more than one thing",

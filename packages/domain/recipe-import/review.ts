@@ -5,6 +5,7 @@ import type { IngredientFormValues } from "../unit-conversion/ingredient-form";
 export type DoubtReason =
   | "missingAmount"
   | "amountRange"
+  | "amountPerServing"
   | "ambiguousAmount"
   | "impreciseMeasure"
   | "multipleItems"

@@ -1,0 +1,36 @@
+import {
+  buildImportedRecipe,
+  confirmServings,
+  listUnresolvedEntries,
+  replaceEntry,
+  setEntrySkipped,
+} from "./edit-review";
+import { importRecipe } from "./import-recipe";
+
+const { review } = importRecipe("1 tsp cumin\n2-3 onions", []);
+const onionLine = { name: "Onions", grams: "400", countsForSalt: true };
+
+test("leaves an unresolved entry out of the recipe", () => {
+  expect(listUnresolvedEntries(review)).toMatchObject([{ id: 1, sourceText: "2-3 onions" }]);
+  expect(buildImportedRecipe(review).ingredients).toEqual([]);
+});
+
+test("imports the line that replaces a doubtful entry", () => {
+  const fixedReview = replaceEntry(review, 1, { kind: "ingredient", line: onionLine });
+  expect(listUnresolvedEntries(fixedReview)).toEqual([]);
+  expect(buildImportedRecipe(fixedReview).ingredients).toEqual([onionLine]);
+});
+
+test("resolves a doubtful entry that is skipped", () => {
+  expect(listUnresolvedEntries(setEntrySkipped(review, 1, true))).toEqual([]);
+});
+
+test("omits a skipped entry until it is restored", () => {
+  const skippedReview = setEntrySkipped(review, 0, true);
+  expect(buildImportedRecipe(skippedReview).spices).toEqual([]);
+  expect(buildImportedRecipe(setEntrySkipped(skippedReview, 0, false)).spices).toHaveLength(1);
+});
+
+test("clears the doubt about servings once they are confirmed", () => {
+  expect(confirmServings(review, 6)).toMatchObject({ servings: 6, servingsDoubt: null });
+});
