@@ -26,12 +26,17 @@ export async function startServerProcess(entryPath: string, variables: Record<st
   // An unread pipe would fill up and block the server's log writes.
   child.stdout.removeAllListeners("data").resume();
 
+  /** Sends SIGTERM once and resolves with the exit code. */
+  function stopProcess() {
+    if (!child.killed) child.kill("SIGTERM");
+    return exitCode;
+  }
+
   return {
     url: `http://127.0.0.1:${port}`,
-    /** Sends SIGTERM once and resolves with the exit code. */
-    stopProcess() {
-      if (!child.killed) child.kill("SIGTERM");
-      return exitCode;
+    stopProcess,
+    async [Symbol.asyncDispose]() {
+      await stopProcess();
     },
   };
 }

@@ -1,5 +1,8 @@
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from "pino";
 
+/** One write for many lines. Pino flushes the remainder when the process exits. */
+const BUFFERED_STDOUT = { sync: false, minLength: 4096, periodicFlush: 100 };
+
 /** Returns the frames of `error.stack`, which begins with a copy of the message. */
 function getStackFrames({ stack = "", message }: Error): string[] {
   const messageIndex = stack.indexOf(message);
@@ -26,7 +29,7 @@ function serializeError(error: unknown): object {
 /** Creates a JSON logger. Log an error under the key `err`, with a constant message. */
 export function createLogger(
   level: LevelWithSilent,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  destination: DestinationStream = pino.destination(BUFFERED_STDOUT),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
