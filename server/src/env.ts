@@ -5,7 +5,7 @@ const createIntegerSchema = (minimum: number) => z.coerce.number().int().min(min
 const timeoutSchema = createIntegerSchema(1).max(60_000).default(5000);
 
 const serverSchema = z.object({
-  DATABASE_URL: z.string("Required").regex(/^postgres(ql)?:\/\//, "Expected a postgres:// URL"),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "Expected a postgres:// URL" }),
   HOST: z.string().optional(),
   PORT: createIntegerSchema(0).max(65_535).default(4100),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),

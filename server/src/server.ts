@@ -37,16 +37,18 @@ export async function startServer(options: Pick<AppOptions, "env" | "verifiers" 
   );
   await once(server.listen(env.PORT, env.HOST), "listening");
 
-  const shutdownLogger = { error: (err: unknown) => logger.error({ err }, "shutdown failed") };
-  closeWithGrace(
-    { delay: SHUTDOWN_TIMEOUT_MS, logger: shutdownLogger },
-    async ({ signal, err }) => {
-      if (err) logger.error({ err }, "uncaught error");
-      logger.info({ signal }, "server stopping");
-      await closeServer(server);
-      await database.$client.end();
-    },
-  );
+  const shutdownOptions: closeWithGrace.Options = {
+    delay: SHUTDOWN_TIMEOUT_MS,
+    onTimeout: (timeoutMs) => logger.error({ timeoutMs }, "shutdown timed out"),
+    onSecondSignal: (signal) => logger.info({ signal }, "server stopping immediately"),
+    logger: { error: (err: unknown) => logger.error({ err }, "shutdown failed") },
+  };
+  closeWithGrace(shutdownOptions, async ({ signal, err }) => {
+    if (err) logger.error({ err }, "uncaught error");
+    logger.info({ signal }, "server stopping");
+    await closeServer(server);
+    await database.$client.end();
+  });
 
   for (const store of purchaseStore.enumValues) {
     if (!verifiers[store]) logger.warn({ store }, "store is not configured");

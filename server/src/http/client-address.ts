@@ -2,6 +2,8 @@ import { isIPv6 } from "node:net";
 import type { Context } from "hono";
 import ipaddr from "ipaddr.js";
 
+const ZONE_INDEX_PATTERN = /%.*/;
+
 export type AddressGetter = (context: Context) => string;
 
 /** Some proxies append the client's port, which differs on every connection. */
@@ -12,7 +14,7 @@ function removePort(address: string): string {
 /** An IPv6 subscriber controls a whole /64, so the network stands for the client. */
 function normalizeAddress(address: string): string {
   if (!isIPv6(address)) return address;
-  const parsed = ipaddr.IPv6.parse(address);
+  const parsed = ipaddr.IPv6.parse(address.replace(ZONE_INDEX_PATTERN, ""));
   if (parsed.isIPv4MappedAddress()) return parsed.toIPv4Address().toString();
   return `${new ipaddr.IPv6([...parsed.parts.slice(0, 4), 0, 0, 0, 0])}/64`;
 }

@@ -20,6 +20,11 @@ function convertToApiError(error: unknown): ApiError {
       P.instanceOf(DrizzleQueryError),
       () => new ApiError("database_unavailable", "The database is unavailable"),
     )
+    .with(
+      // Database and store errors arrive wrapped, so this one is from the client's socket.
+      { code: "ECONNRESET" },
+      () => new ApiError("invalid_request", "The connection closed before the body ended"),
+    )
     .otherwise(() => new ApiError("internal_error", "Internal server error"));
 }
 
