@@ -7,3 +7,8 @@ export function groupThousands(value: number | string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${groupThousands(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** As `formatCount`, but 0 gives "No logs". */
+export function formatCountOrNone(count: number, singular: string): string {
+  return count === 0 ? `No ${singular}s` : formatCount(count, singular);
+}

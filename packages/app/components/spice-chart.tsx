@@ -1,0 +1,62 @@
+import { getSpiceColor } from "@dabba/domain/catalog/spice-color";
+import type { SpiceLine } from "@dabba/domain/model/recipe";
+import {
+  calculateSpiceShares,
+  formatSharePercent,
+  type SpiceShare,
+} from "@dabba/domain/proportions/spice-shares";
+import { useThemeColors } from "@dabba/ui/theme/theme-scope";
+import { arc, type PieArcDatum, pie } from "d3-shape";
+import { memo } from "react";
+import { View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
+
+const OUTER_RADIUS = 50;
+const INNER_RADIUS = 23;
+
+const calculateSlices = pie<SpiceShare>()
+  .value((share) => share.fraction)
+  .sort(null)
+  .padAngle(0.032);
+
+const createSlicePath = arc<PieArcDatum<SpiceShare>>()
+  .innerRadius(INNER_RADIUS)
+  .outerRadius(OUTER_RADIUS)
+  .cornerRadius(2.2);
+
+function describeShares(shares: SpiceShare[]): string {
+  const terms = shares.map((share) => `${share.name} ${formatSharePercent(share.fraction)}`);
+  return `Spice chart: ${terms.join(", ") || "no measured spices"}`;
+}
+
+interface SpiceChartProps {
+  spices: readonly SpiceLine[];
+  size: number;
+}
+
+/** A ring of the spices' shares, or an empty ring if no spice has a gram equivalent. */
+export const SpiceChart = memo(function SpiceChart({ spices, size }: SpiceChartProps) {
+  const colors = useThemeColors();
+  const { shares } = calculateSpiceShares(spices);
+  return (
+    <View accessible role="img" aria-label={describeShares(shares)}>
+      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+        {shares.length === 0 && (
+          <Circle
+            r={(OUTER_RADIUS + INNER_RADIUS) / 2}
+            fill="none"
+            stroke={colors.border}
+            strokeWidth={OUTER_RADIUS - INNER_RADIUS}
+          />
+        )}
+        {calculateSlices(shares).map((slice) => (
+          <Path
+            key={slice.data.key}
+            d={createSlicePath(slice) ?? undefined}
+            fill={getSpiceColor(slice.data.name)}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});

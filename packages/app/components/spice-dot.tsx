@@ -1,0 +1,11 @@
+import { getSpiceColor } from "@dabba/domain/catalog/spice-color";
+import { View } from "react-native";
+
+export function SpiceDot({ name }: { name: string }) {
+  return (
+    <View
+      className="h-[12px] w-[12px] rounded-full"
+      style={{ backgroundColor: getSpiceColor(name) }}
+    />
+  );
+}

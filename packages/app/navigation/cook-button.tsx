@@ -1,0 +1,60 @@
+import { useCheckLogLimit } from "@dabba/app/data/limits/queries";
+import { useCookingLogs } from "@dabba/app/data/logs/queries";
+import { formatCookStart } from "@dabba/domain/dates/format-cook-date";
+import { Button, type ButtonVariant } from "@dabba/ui/elements/button";
+import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
+import { router } from "expo-router";
+import CookingPot from "lucide-react-native/icons/cooking-pot";
+import { useState } from "react";
+import { useLimitHandler } from "./use-limit-handler";
+
+interface CookButtonProps {
+  label: string;
+  blendId: string;
+  versionId: string;
+  servings: number;
+  variant?: ButtonVariant;
+  className?: string;
+}
+
+/** Checks the log limit, offers to resume an unfinished cook, and opens Pre-cook Check. */
+export function CookButton({ blendId, versionId, servings, ...buttonProps }: CookButtonProps) {
+  const checkLogLimit = useCheckLogLimit();
+  const handleLimit = useLimitHandler();
+  const cookingLog = useCookingLogs(blendId).data?.[0];
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+
+  function openPreCookCheck() {
+    setIsPromptOpen(false);
+    router.navigate({ pathname: "/pre-cook-check", params: { versionId, servings } });
+  }
+
+  function resumeCook(logId: string) {
+    setIsPromptOpen(false);
+    router.navigate(`/logs/${logId}`);
+  }
+
+  function requestCook() {
+    checkLogLimit.mutate(undefined, {
+      onSuccess: () => (cookingLog ? setIsPromptOpen(true) : openPreCookCheck()),
+      onError: (error) => handleLimit(error, requestCook),
+    });
+  }
+
+  return (
+    <>
+      <Button icon={CookingPot} onPress={requestCook} {...buttonProps} />
+      {isPromptOpen && cookingLog && (
+        <ConfirmDialog
+          title="Still cooking this?"
+          message={`The cook you ${formatCookStart(cookingLog.cookedAt, Date.now())} is not marked finished.`}
+          actions={[
+            { label: "Resume that cook", onPress: () => resumeCook(cookingLog.id) },
+            { label: "Start another", variant: "secondary", onPress: openPreCookCheck },
+          ]}
+          onCancel={() => setIsPromptOpen(false)}
+        />
+      )}
+    </>
+  );
+}

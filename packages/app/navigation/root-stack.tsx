@@ -1,0 +1,35 @@
+import { OverlayHost } from "@dabba/ui/elements/overlay-host";
+import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, useMemo } from "react";
+
+export function RootStack() {
+  const scheme = useThemeScheme();
+  const { background } = useThemeColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === "dark",
+      colors: { ...DefaultTheme.colors, background },
+    }),
+    [scheme, background],
+  );
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="pre-cook-check"
+          options={{ presentation: "transparentModal", animation: "none" }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}

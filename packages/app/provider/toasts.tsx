@@ -1,0 +1,35 @@
+import { MAX_FONT_SCALE } from "@dabba/ui/elements/text";
+import { FONT_FAMILIES } from "@dabba/ui/theme/font-families";
+import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
+import { Toaster } from "sonner-native";
+
+export function ToastHost() {
+  const scheme = useThemeScheme();
+  const colors = useThemeColors();
+  return (
+    <Toaster
+      theme={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      toastOptions={{
+        style: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1 },
+        titleStyle: {
+          color: colors.foreground,
+          fontFamily: FONT_FAMILIES.semibold,
+          fontWeight: "normal",
+        },
+        descriptionStyle: { color: colors["muted-foreground"], fontFamily: FONT_FAMILIES.normal },
+        actionButtonStyle: {
+          backgroundColor: colors.secondary,
+          borderWidth: 0,
+          justifyContent: "center",
+          minHeight: 44,
+        },
+        actionButtonTextStyle: {
+          color: colors["secondary-foreground"],
+          fontFamily: FONT_FAMILIES.semibold,
+          fontWeight: "normal",
+        },
+      }}
+    />
+  );
+}

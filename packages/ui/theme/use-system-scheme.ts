@@ -1,0 +1,6 @@
+import { useColorScheme } from "react-native";
+import type { ColorScheme } from "./colors";
+
+export function useSystemScheme(): ColorScheme {
+  return useColorScheme() === "dark" ? "dark" : "light";
+}
