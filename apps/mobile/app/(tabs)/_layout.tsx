@@ -1,0 +1,1 @@
+export { TabNavigator as default } from "@dabba/app/navigation/tab-navigator";

@@ -1,0 +1,1 @@
+export { BlendListScreen as default } from "@dabba/app/features/blend-list/screen";

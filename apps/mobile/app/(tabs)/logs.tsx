@@ -1,0 +1,1 @@
+export { LogListScreen as default } from "@dabba/app/features/log-list/screen";

@@ -1,0 +1,73 @@
+import { QueryContent } from "@dabba/app/components/query-content";
+import { ScreenHeader } from "@dabba/app/components/screen-header";
+import { StepSection } from "@dabba/app/components/step-section";
+import { useBlend } from "@dabba/app/data/blends/queries";
+import type { BlendDetail } from "@dabba/app/data/blends/repository";
+import { CookButton } from "@dabba/app/navigation/cook-button";
+import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
+import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
+import { Screen, ScreenBody, ScreenFooter } from "@dabba/ui/elements/screen";
+import { Stepper } from "@dabba/ui/elements/stepper";
+import { useState } from "react";
+import { BlendHeader } from "./blend-header";
+import { BlendSummary } from "./blend-summary";
+import { HistoryLink } from "./history-link";
+import { IngredientSection } from "./ingredient-section";
+import { ProportionsCard } from "./proportions-card";
+import { SaltCard } from "./salt-card";
+import { BlendDetailSkeleton } from "./skeleton";
+import { SpiceSection } from "./spice-section";
+
+export function BlendDetailScreen({ blendId, versionId }: { blendId: string; versionId?: string }) {
+  return (
+    <Screen>
+      <QueryContent
+        query={useBlend(blendId, versionId)}
+        subject="this blend"
+        skeleton={<BlendDetailSkeleton />}
+        fallbackHeader={<ScreenHeader />}
+      >
+        {(blend) => <BlendContent key={blend.id} blend={blend} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function BlendContent({ blend }: { blend: BlendDetail }) {
+  const { recipe } = blend.version;
+  const [selectedServings, setSelectedServings] = useState<number | null>(null);
+  const servings = selectedServings ?? recipe.baseServings;
+  const scaledRecipe = scaleRecipe(recipe, servings);
+
+  return (
+    <>
+      <BlendHeader blend={blend} servings={servings} />
+      <ScreenBody>
+        <BlendSummary blend={blend} />
+        <ProportionsCard spices={recipe.spices} scaledSpices={scaledRecipe.spices} />
+        <SpiceSection spices={scaledRecipe.spices} servings={servings} />
+        <IngredientSection ingredients={scaledRecipe.ingredients} />
+        <SaltCard recipe={scaledRecipe} />
+        <StepSection steps={recipe.steps} />
+        <HistoryLink blend={blend} />
+      </ScreenBody>
+      <ScreenFooter className="flex-row items-center">
+        <Stepper
+          label="servings"
+          caption={servings === 1 ? "serving" : "servings"}
+          value={servings}
+          min={MIN_SERVINGS}
+          max={MAX_SERVINGS}
+          onChange={setSelectedServings}
+        />
+        <CookButton
+          label="Cook with this"
+          blendId={blend.id}
+          versionId={blend.version.id}
+          servings={servings}
+          className="flex-1 px-3"
+        />
+      </ScreenFooter>
+    </>
+  );
+}

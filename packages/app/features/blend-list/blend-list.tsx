@@ -1,0 +1,56 @@
+import { PagedList } from "@dabba/app/components/paged-list";
+import type { BlendListItem } from "@dabba/app/data/blends/list-repository";
+import type { useBlendList } from "@dabba/app/data/blends/queries";
+import { DisclosureRow } from "@dabba/ui/elements/disclosure-row";
+import { FLOATING_ACTION_CLEARANCE } from "@dabba/ui/elements/floating-action-button";
+import { useState } from "react";
+import { View } from "react-native";
+import { BlendCard } from "./blend-card";
+import { CookingBanners } from "./cooking-banners";
+
+const ARCHIVE_HEADING = "archive-heading";
+
+type Row = BlendListItem | typeof ARCHIVE_HEADING;
+
+function buildRows(blends: BlendListItem[], isArchiveExpanded: boolean): Row[] {
+  const activeBlends = blends.filter((blend) => !blend.archived);
+  const archivedBlends = blends.filter((blend) => blend.archived);
+  if (archivedBlends.length === 0) return activeBlends;
+  return [...activeBlends, ARCHIVE_HEADING, ...(isArchiveExpanded ? archivedBlends : [])];
+}
+
+interface BlendListProps {
+  blends: BlendListItem[];
+  query: ReturnType<typeof useBlendList>;
+  archivedCount: number;
+  /** Search results are one flat list that includes archived blends. */
+  isSearching: boolean;
+}
+
+export function BlendList({ blends, query, archivedCount, isSearching }: BlendListProps) {
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+  return (
+    <PagedList<Row>
+      query={query}
+      data={isSearching ? blends : buildRows(blends, isArchiveExpanded)}
+      bottomPadding={FLOATING_ACTION_CLEARANCE}
+      ListHeaderComponent={isSearching ? null : CookingBanners}
+      keyExtractor={(row) => (row === ARCHIVE_HEADING ? row : row.id)}
+      getItemType={(row) => (row === ARCHIVE_HEADING ? row : "blend")}
+      renderItem={({ item: row }) =>
+        row === ARCHIVE_HEADING ? (
+          <View className="px-5">
+            <DisclosureRow
+              label="Archived"
+              count={archivedCount}
+              isExpanded={isArchiveExpanded}
+              onChange={setIsArchiveExpanded}
+            />
+          </View>
+        ) : (
+          <BlendCard blend={row} />
+        )
+      }
+    />
+  );
+}
