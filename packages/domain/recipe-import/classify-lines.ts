@@ -95,11 +95,10 @@ function isStep(
   previousLine?: ClassifiedLine,
 ): boolean {
   if (state.section === "steps") return !startsWithNumber(text);
-  if (startsWithInstruction(text)) return true;
-  if (state.laterSections.includes("steps")) return false;
+  if (state.laterSections.includes("steps")) return startsWithInstruction(text) && isProse(text);
   const startsNumberedList =
     previousLine?.role === "item" && /^(?:1[.)] |step 1\b)/i.test(sourceText);
-  return startsNumberedList || isProse(text);
+  return startsNumberedList || startsWithInstruction(text) || isProse(text);
 }
 
 /** Detects an ingredient line that is not under an ingredients heading. */

@@ -78,6 +78,10 @@ test("does not take a short step for a cooking time", () => {
   expect(listKinds(["Method", "Cook 5 minutes"])).toEqual(["heading", "step"]);
 });
 
+test("does not take a listed spice that starts with a verb for a step", () => {
+  expect(listKinds(["Ingredients", "Roast cumin powder - 1 tsp", "Method"])[1]).toBe("spice");
+});
+
 test("joins a step that was wrapped", () => {
   const firstLine = "Heat the oil in a wide, heavy pan and fry the onions for about";
   expect(buildImportedRecipe(getReview(["Method", firstLine, "ten minutes."])).steps).toEqual([

@@ -26,6 +26,8 @@ test.each([
   ["2", "piece", "green onions", "2 spring onions ≈ 30 g"],
   ["3/2", "cup", "Water", "1½ cups ≈ 360 g"],
   ["250", "ml", "Chicken stock", "250 ml ≈ 250 g"],
+  ["400", "ml", "Chopped tomatoes", "400 ml ≈ 400 g"],
+  ["2", "piece", "Large eggs", "2 eggs ≈ 100 g"],
   ["2", "tbsp", "Mustard oil", "2 tbsp ≈ 28 g"],
   ["1", "tsp", "Sugar", "1 tsp ≈ 4.2 g"],
   ["2", "can", "Coconut milk", "2 cans ≈ 800 g"],

@@ -43,6 +43,8 @@ function estimateUnitWeight({ name, unit }: IngredientMeasure) {
   if (!match) return null;
   const { cupGrams, canGrams, piece } = match.item;
 
+  // "400 ml tomatoes" is a can, which has no air between its pieces as a cup has.
+  if (unit === "ml" && canGrams) return { grams: new Fraction(1), singular: unit, plural: unit };
   if (isVolumeUnit(unit) && cupGrams) {
     const grams = new Fraction(cupGrams * MILLILITERS_PER_UNIT[unit], MILLILITERS_PER_UNIT.cup);
     return { grams, singular: unit, plural: unit === "cup" ? "cups" : unit };
@@ -52,8 +54,9 @@ function estimateUnitWeight({ name, unit }: IngredientMeasure) {
   }
   // Varieties share a density but not a size: a pearl onion is a tenth of an onion.
   if (unit === "piece" && piece && match.isExact) {
-    const { prefix = "", factor = "1" } =
-      PIECE_SIZES.find(({ pattern }) => pattern.test(name)) ?? {};
+    // "Large" is the standard grade of egg.
+    const sizes = match.item.name === "Eggs" ? [] : PIECE_SIZES;
+    const { prefix = "", factor = "1" } = sizes.find(({ pattern }) => pattern.test(name)) ?? {};
     const grams = new Fraction(String(piece.grams)).mul(factor);
     return { grams, singular: prefix + piece.singular, plural: prefix + piece.plural };
   }

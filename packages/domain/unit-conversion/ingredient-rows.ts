@@ -45,7 +45,7 @@ export const INGREDIENT_ROWS: IngredientRow[] = [
   ["Pork", 225, null, []],
   ["Fish fillet", null, [150, "fish fillet"], ["salmon fillet", "cod fillet"]],
   ["Prawns", 150, [15, "prawn"], ["shrimp"]],
-  ["Lentils", 200, null, ["dal", "split peas"], 400],
+  ["Lentils", 200, null, ["dal", "split peas"]],
   ["Chickpeas", 165, null, ["garbanzo beans", "chick peas"], 240],
   ["Dried chickpeas", 200, null, ["chana"]],
   ["Kidney beans", 180, null, ["rajma", "black beans", "pinto beans", "cannellini beans"], 240],
