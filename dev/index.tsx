@@ -1,34 +1,22 @@
 import { registerApp } from "@dabba/mobile/register-app";
-import { openSqlite } from "@dabba/mobile/services/sqlite";
-import Constants from "expo-constants";
-import { Platform } from "react-native";
-import { createFakeConnectivity } from "./fakes/connectivity";
-import { createConsoleCrashReporter } from "./fakes/crash-reporter";
-import { createDevApi } from "./fakes/dev-api";
-import { createFakeStoreClient } from "./fakes/store-client";
-import { createBrowserDeviceServices } from "./fakes/browser/device-services";
 import { createDeviceServices } from "@dabba/mobile/services/device-services";
-import type { DeviceServices } from "@dabba/app/services/services";
+import { Platform } from "react-native";
+import { createBrowserDeviceServices } from "./fakes/browser/device-services";
+import { BrowserFrame } from "./panel/browser-frame";
+import { createDevServices } from "./panel/dev-services";
+import { persistOptions } from "./panel/option-store";
+import { PhoneFrame } from "./panel/phone-frame";
 
-const DEV_SERVER_PORT = 4100;
-
-/** The dev server runs on the machine that serves the bundle. */
-function getDevServerUrl(): string {
-  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? "localhost"}`);
-  return `http://${hostname}:${DEV_SERVER_PORT}`;
+async function startInBrowser() {
+  persistOptions(localStorage);
+  const services = createDevServices(await createBrowserDeviceServices());
+  registerApp(services, (props) => <BrowserFrame services={services} {...props} />);
 }
 
-function startApp(deviceServices: DeviceServices) {
-  const connectivity = createFakeConnectivity();
-  registerApp({
-    ...deviceServices,
-    openSqlite,
-    connectivity,
-    storeClient: createFakeStoreClient(),
-    crashReporter: createConsoleCrashReporter(),
-    api: createDevApi(getDevServerUrl(), connectivity),
-  });
+function startOnPhone() {
+  const services = createDevServices(createDeviceServices());
+  registerApp(services, (props) => <PhoneFrame services={services} {...props} />);
 }
 
-if (Platform.OS === "web") void createBrowserDeviceServices().then(startApp);
-else startApp(createDeviceServices());
+if (Platform.OS === "web") void startInBrowser();
+else startOnPhone();
