@@ -1,0 +1,38 @@
+import type { Scene } from "../support/scene";
+
+export const scenes: Scene[] = [
+  {
+    name: "filled",
+    dataSet: "sample",
+    open: (page) => page.getByRole("button", { name: "Cooking now: Tadka dal" }).waitFor(),
+  },
+  { name: "empty", dataSet: "empty", open: (page) => page.getByText("No blends yet").waitFor() },
+  {
+    name: "loading",
+    dataSet: "empty",
+    options: { databaseReads: "stalled" },
+    open: (page) => page.getByRole("progressbar", { name: "Loading" }).waitFor(),
+  },
+  {
+    name: "error",
+    dataSet: "empty",
+    options: { databaseReads: "failing" },
+    open: (page) => page.getByText("Couldn't open your blends").waitFor(),
+  },
+  {
+    name: "archived",
+    dataSet: "edge-cases",
+    async open(page) {
+      await page.getByRole("button", { name: /^Archived/ }).click();
+      await page.getByText("Student curry").waitFor();
+    },
+  },
+  {
+    name: "templates",
+    dataSet: "empty",
+    async open(page) {
+      await page.getByRole("button", { name: "Start from a classic" }).click();
+      await page.getByRole("button", { name: "Tadka dal" }).waitFor();
+    },
+  },
+];
