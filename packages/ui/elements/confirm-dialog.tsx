@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 import { SHADOWS } from "../theme/shadows";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
 import { Button, type ButtonVariant } from "./button";
-import { useOverlayHostName } from "./overlay-host";
+import { useOverlayLayer } from "./overlay-host";
 import { Text } from "./text";
 
 interface DialogAction {
@@ -32,7 +32,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const scheme = useThemeScheme();
-  const hostName = useOverlayHostName();
+  const hostName = useOverlayLayer("dialog");
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
-import { useOverlayHostName } from "./overlay-host";
+import { useOverlayLayer } from "./overlay-host";
 import { Text } from "./text";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -30,7 +30,7 @@ interface SheetProps {
  */
 export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<SheetProps>) {
   const scheme = useThemeScheme();
-  const hostName = useOverlayHostName();
+  const hostName = useOverlayLayer("sheet");
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
       <Dialog.Portal hostName={hostName}>
