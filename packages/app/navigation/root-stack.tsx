@@ -29,6 +29,7 @@ export function RootStack() {
           name="pre-cook-check"
           options={{ presentation: "transparentModal", animation: "none" }}
         />
+        <Stack.Screen name="pro" options={{ animation: "slide_from_bottom" }} />
       </Stack>
     </ThemeProvider>
   );
