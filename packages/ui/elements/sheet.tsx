@@ -1,12 +1,10 @@
-import * as Dialog from "@rn-primitives/dialog";
 import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
-import { useOverlayLayer } from "./overlay-host";
+import { Overlay, OverlayTitle } from "./overlay";
 import { Text } from "./text";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -29,20 +27,12 @@ interface SheetProps {
  * context of the screen. Keep the state of a text field in a component inside the sheet.
  */
 export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<SheetProps>) {
-  const scheme = useThemeScheme();
-  const hostName = useOverlayLayer("sheet");
   return (
-    <Dialog.Root open onOpenChange={onClose} className="absolute">
-      <Dialog.Portal hostName={hostName}>
-        <Dialog.Content className="absolute inset-0 overflow-hidden">
-          <ThemeScope scheme={scheme} className="flex-1">
-            <SheetPanel title={title} subtitle={subtitle} onClose={onClose}>
-              {children}
-            </SheetPanel>
-          </ThemeScope>
-        </Dialog.Content>
-      </Dialog.Portal>
-    </Dialog.Root>
+    <Overlay onClose={onClose}>
+      <SheetPanel title={title} subtitle={subtitle} onClose={onClose}>
+        {children}
+      </SheetPanel>
+    </Overlay>
   );
 }
 
@@ -69,11 +59,11 @@ function SheetPanel({ title, subtitle, onClose, children }: PropsWithChildren<Sh
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="px-5 pt-2 pb-2">
                 <View className="mb-4 h-[5px] w-[38px] self-center rounded-full bg-input opacity-50" />
-                <Dialog.Title asChild>
+                <OverlayTitle>
                   <Text role="heading" variant="section">
                     {title}
                   </Text>
-                </Dialog.Title>
+                </OverlayTitle>
                 {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
               </View>
             </GestureDetector>
