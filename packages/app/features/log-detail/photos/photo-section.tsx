@@ -1,0 +1,74 @@
+import { StoredPhoto } from "@dabba/app/components/stored-photo";
+import type { LogPhoto } from "@dabba/app/data/logs/detail-repository";
+import { MAX_PHOTO_COUNT } from "@dabba/domain/model/cook-log";
+import { Section } from "@dabba/ui/elements/section";
+import CameraOff from "lucide-react-native/icons/camera-off";
+import { memo, type PropsWithChildren, useState } from "react";
+import { Keyboard, Pressable, View } from "react-native";
+import { PermissionNotice } from "../permission-notice";
+import { AddPhotoTile } from "./add-photo-tile";
+import { PhotoViewer } from "./photo-viewer";
+import { usePhotoImport } from "./use-photo-import";
+
+const DENIED_MESSAGES = {
+  camera:
+    "Dabba can't use the camera. Turn on Camera for Dabba in your phone's settings, or choose a photo from your library.",
+  library: "Dabba can't see your photos. Turn on Photos for Dabba in your phone's settings.",
+};
+
+interface PhotoSectionProps {
+  logId: string;
+  photos: LogPhoto[];
+}
+
+export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoSectionProps) {
+  const remainingCount = MAX_PHOTO_COUNT - photos.length;
+  const { importPhotos, isImporting, deniedSource } = usePhotoImport(logId, remainingCount);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+
+  function openViewer(index: number) {
+    Keyboard.dismiss();
+    setViewedIndex(index);
+  }
+
+  return (
+    <>
+      <Section title="Photos" detail={`${photos.length} of ${MAX_PHOTO_COUNT}`}>
+        <View className="-m-[5px] flex-row flex-wrap">
+          {photos.map(({ id, path }, index) => (
+            <GridCell key={id}>
+              <Pressable
+                role="button"
+                aria-label={`View photo ${index + 1}`}
+                onPress={() => openViewer(index)}
+                className="flex-1 active:opacity-70"
+              >
+                <StoredPhoto path={path} className="flex-1 rounded-xl" />
+              </Pressable>
+            </GridCell>
+          ))}
+          {remainingCount > 0 && (
+            <GridCell>
+              <AddPhotoTile isLoading={isImporting} onSelectSource={importPhotos} />
+            </GridCell>
+          )}
+        </View>
+        {deniedSource && (
+          <PermissionNotice icon={CameraOff} message={DENIED_MESSAGES[deniedSource]} />
+        )}
+      </Section>
+      {viewedIndex !== null && (
+        <PhotoViewer
+          logId={logId}
+          photos={photos}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </>
+  );
+});
+
+function GridCell({ children }: PropsWithChildren) {
+  return <View className="aspect-square w-[33.3%] p-[5px]">{children}</View>;
+}

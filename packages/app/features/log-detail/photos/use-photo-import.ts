@@ -1,0 +1,24 @@
+import { useAddPhotos } from "@dabba/app/data/photos/queries";
+import { useServices } from "@dabba/app/provider/services";
+import type { PhotoSource } from "@dabba/app/services/photo-picker";
+import { useMutation } from "@tanstack/react-query";
+
+/** Picks up to `maxCount` photos and adds them to a log. */
+export function usePhotoImport(logId: string, maxCount: number) {
+  const { photoPicker } = useServices();
+  const addPhotos = useAddPhotos(logId);
+  const pickPhotos = useMutation({
+    mutationFn: (source: PhotoSource) => photoPicker.pickPhotos(source, maxCount),
+    meta: { errorMessage: "Couldn't get the photo." },
+    onSuccess: (result) => {
+      if (result.status === "picked") addPhotos.mutate(result.uris);
+    },
+  });
+
+  return {
+    importPhotos: pickPhotos.mutate,
+    isImporting: pickPhotos.isPending || addPhotos.isPending,
+    /** The source of the latest attempt, if its permission was denied. */
+    deniedSource: pickPhotos.data?.status === "denied" ? pickPhotos.variables : undefined,
+  };
+}

@@ -1,0 +1,44 @@
+import { RatingRow } from "@dabba/app/components/rating-row";
+import { useSetRating } from "@dabba/app/data/logs/queries";
+import { RATING_AXES, type Ratings } from "@dabba/domain/model/cook-log";
+import { Card } from "@dabba/ui/elements/card";
+import { Section } from "@dabba/ui/elements/section";
+import { SeparatedRows } from "@dabba/ui/elements/separator";
+import { Text } from "@dabba/ui/elements/text";
+import { memo } from "react";
+
+interface RatingSectionProps {
+  logId: string;
+  ratings: Ratings;
+  previousRatings: Ratings | undefined;
+}
+
+export const RatingSection = memo(function RatingSection({
+  logId,
+  ratings,
+  previousRatings = {},
+}: RatingSectionProps) {
+  const { mutate: setRating } = useSetRating(logId);
+  return (
+    <Section title="How did it taste?" detail="Tap again to clear">
+      <Card className="py-1">
+        <SeparatedRows>
+          {RATING_AXES.map((axis) => (
+            <RatingRow
+              key={axis}
+              axis={axis}
+              value={ratings[axis]}
+              previousValue={previousRatings[axis]}
+              onChange={setRating}
+            />
+          ))}
+          {Object.keys(previousRatings).length > 0 && (
+            <Text variant="label" className="py-3">
+              A dashed ring marks last time's rating.
+            </Text>
+          )}
+        </SeparatedRows>
+      </Card>
+    </Section>
+  );
+});

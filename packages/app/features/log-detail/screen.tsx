@@ -1,0 +1,65 @@
+import { QueryContent } from "@dabba/app/components/query-content";
+import { ScreenHeader } from "@dabba/app/components/screen-header";
+import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
+import { useLog } from "@dabba/app/data/logs/queries";
+import { Screen, ScreenFooter } from "@dabba/ui/elements/screen";
+import { SegmentedControl } from "@dabba/ui/elements/segmented-control";
+import { useState } from "react";
+import { View } from "react-native";
+import { FinishButton, ImproveButton } from "./footer-buttons";
+import { LogHeader } from "./log-header";
+import { RecipeTab } from "./recipe/recipe-tab";
+import { NoteDraftProvider } from "./result/note-draft";
+import { ResultTab } from "./result/result-tab";
+import { LogDetailSkeleton } from "./skeleton";
+
+const TABS = ["recipe", "result"] as const;
+const TAB_LABELS = { recipe: "Recipe", result: "Result" };
+
+export function LogDetailScreen({ logId }: { logId: string }) {
+  return (
+    <Screen>
+      <QueryContent
+        query={useLog(logId)}
+        subject="this log"
+        skeleton={<LogDetailSkeleton />}
+        fallbackHeader={<ScreenHeader />}
+      >
+        {(log) => (
+          <NoteDraftProvider key={log.id} logId={log.id} storedNote={log.note}>
+            <LogContent log={log} />
+          </NoteDraftProvider>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function LogContent({ log }: { log: LogDetail }) {
+  const isCooking = log.status === "cooking";
+  const [tab, setTab] = useState<(typeof TABS)[number]>(isCooking ? "recipe" : "result");
+
+  return (
+    <>
+      <LogHeader log={log} />
+      <View className="px-4 pt-3 pb-2">
+        <SegmentedControl
+          label="Log sections"
+          optionRole="tab"
+          options={TABS}
+          getOptionLabel={(option) => TAB_LABELS[option]}
+          value={tab}
+          onSelect={setTab}
+        />
+      </View>
+      {tab === "recipe" ? <RecipeTab log={log} /> : <ResultTab log={log} />}
+      <ScreenFooter>
+        {isCooking ? (
+          <FinishButton logId={log.id} onFinished={() => setTab("result")} />
+        ) : (
+          <ImproveButton logId={log.id} blendId={log.blendId} />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
