@@ -1,0 +1,55 @@
+import type { Page } from "@playwright/test";
+import type { Scene } from "../support/scene";
+
+const setup = { dataSet: "empty", path: "/pro" } as const;
+
+async function buyPro(page: Page, expectedText: string) {
+  await page.getByRole("button", { name: "Buy Pro" }).click();
+  await page.getByText(expectedText).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    ...setup,
+    name: "log-limit",
+    path: "/pro?limit=logs",
+    open: (page) => page.getByRole("button", { name: "Buy Pro" }).waitFor(),
+  },
+  {
+    ...setup,
+    name: "loading",
+    options: { store: "slow" },
+    open: (page) => page.getByText("Getting the price").waitFor(),
+  },
+  {
+    ...setup,
+    name: "offline",
+    options: { network: "offline" },
+    open: (page) => page.getByText("Needs a connection").waitFor(),
+  },
+  {
+    ...setup,
+    name: "refused",
+    path: "/pro?limit=versions",
+    options: { store: "error" },
+    open: (page) => buyPro(page, "The store refused"),
+  },
+  {
+    ...setup,
+    name: "unverified",
+    options: { server: "server-error" },
+    open: (page) => buyPro(page, "Your purchase is safe"),
+  },
+  {
+    ...setup,
+    name: "restore-code",
+    options: { server: "server-error" },
+    async open(page) {
+      await page.getByRole("button", { name: "Restore with code" }).click();
+      await page.getByLabel("Restore code").fill("AB12-CD34-EF56-GH78");
+      await page.getByRole("button", { name: "Restore", exact: true }).click();
+      await page.getByText("Purchases aren't available").waitFor();
+    },
+  },
+  { ...setup, name: "owned", open: (page) => buyPro(page, "Your restore code") },
+];

@@ -1,0 +1,44 @@
+import type { BillingOutcome } from "@dabba/app/services/billing/types";
+import { Notice } from "@dabba/ui/elements/notice";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Info from "lucide-react-native/icons/info";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ComponentProps } from "react";
+
+const INFO = { icon: Info, tone: "muted" } as const;
+const DELAY = { icon: Clock, tone: "warning" } as const;
+const FAILURE = { icon: CircleAlert, tone: "destructive" } as const;
+
+const NOTICES: Record<Exclude<BillingOutcome, "unlocked">, ComponentProps<typeof Notice>> = {
+  offline: { icon: WifiOff, tone: "warning", message: "Needs a connection" },
+  timeout: { ...DELAY, message: "This is taking too long. Check your connection and try again." },
+  unavailable: { ...FAILURE, message: "Purchases aren't available right now. Try again later." },
+  cancelled: { ...INFO, message: "Cancelled. You weren't charged." },
+  pending: { ...DELAY, message: "Your payment is pending. Pro unlocks once it is approved." },
+  refused: {
+    ...FAILURE,
+    message: "The store refused the purchase. Check your payment method and try again.",
+  },
+  unverified: {
+    ...DELAY,
+    message:
+      "Your purchase is safe, but we couldn't confirm it yet. Pro unlocks as soon as we can.",
+  },
+  invalid: {
+    ...FAILURE,
+    message: "The store didn't confirm this purchase. If you were charged, send us feedback.",
+  },
+  refunded: { ...FAILURE, message: "That purchase was refunded, so it no longer unlocks Pro." },
+  "no-purchase": {
+    ...INFO,
+    message: "This store account hasn't bought Pro. If another one did, restore with its code.",
+  },
+  "wrong-code": { ...FAILURE, message: "That code doesn't match a purchase. Check it for typos." },
+  "rate-limited": { ...DELAY, message: "Too many tries. Wait a while and try again." },
+};
+
+export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined }) {
+  if (!outcome || outcome === "unlocked") return null;
+  return <Notice {...NOTICES[outcome]} />;
+}
