@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createTextSchema } from "./text";
 
 export const FEEDBACK_CATEGORIES = ["request", "bug"] as const;
 export const FEEDBACK_STATUSES = ["queued", "sent", "failed"] as const;
@@ -8,11 +9,10 @@ export const MAX_FEEDBACK_LENGTH = 2_000;
 
 export const feedbackFormSchema = z.object({
   category: z.enum(FEEDBACK_CATEGORIES),
-  text: z
-    .string()
-    .trim()
-    .min(MIN_FEEDBACK_LENGTH, `Write at least ${MIN_FEEDBACK_LENGTH} characters`)
-    .max(MAX_FEEDBACK_LENGTH, `Use at most ${MAX_FEEDBACK_LENGTH.toLocaleString("en")} characters`),
+  text: createTextSchema(MAX_FEEDBACK_LENGTH).min(
+    MIN_FEEDBACK_LENGTH,
+    `Write at least ${MIN_FEEDBACK_LENGTH} characters`,
+  ),
   includesAppVersion: z.boolean(),
 });
 
@@ -30,9 +30,4 @@ export interface FeedbackItem extends FeedbackContent {
   id: string;
   status: FeedbackStatus;
   createdAt: number;
-}
-
-/** Counts as the schema and the server do: Unicode code points, after trimming. */
-export function countFeedbackCharacters(text: string): number {
-  return [...text.trim()].length;
 }
