@@ -29,7 +29,9 @@ export function RootStack() {
           name="pre-cook-check"
           options={{ presentation: "transparentModal", animation: "none" }}
         />
+        <Stack.Screen name="editor" options={{ animation: "slide_from_bottom" }} />
         <Stack.Screen name="pro" options={{ animation: "slide_from_bottom" }} />
+        <Stack.Screen name="share-card" options={{ animation: "slide_from_bottom" }} />
       </Stack>
     </ThemeProvider>
   );

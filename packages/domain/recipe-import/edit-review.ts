@@ -28,6 +28,16 @@ export function replaceEntry(review: ImportReview, id: number, line: ImportedLin
   return { ...review, entries: applyListLimits(entries) };
 }
 
+/** Inserts `line` before the entry `id`, whose text lists more than one item. */
+export function insertEntry(review: ImportReview, id: number, line: ImportedLine): ImportReview {
+  const entries = review.entries.flatMap((entry) => {
+    if (entry.id !== id) return entry;
+    const { sourceText } = entry;
+    return [{ ...line, id: review.entries.length, sourceText, isSkipped: false }, entry];
+  });
+  return { ...review, entries: applyListLimits(entries) };
+}
+
 export function setEntrySkipped(
   review: ImportReview,
   id: number,

@@ -102,7 +102,7 @@ function LineForm<Values extends FieldValues, Line>({
           <Button
             label="Done"
             className="min-w-[128px] grow"
-            onPress={form.handleSubmit((line) => onSubmit(line))}
+            onPress={() => form.handleSubmit((line) => onSubmit(line))()}
           />
         </>
       }

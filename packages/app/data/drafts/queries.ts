@@ -1,18 +1,19 @@
 import { useDatabase } from "@dabba/app/provider/database";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useId } from "react";
-import { deleteDraft, type EditorDraft, findDraft, saveDraft } from "./repository";
+import { type EditorParams, findEditorContent } from "./editor-content";
+import { deleteDraft, type EditorDraft, saveDraft } from "./repository";
 
 /**
- * Reads the draft of `blendId` (null for a new blend) once for each mount, so that the editor's own
- * autosaves neither re-render it nor appear as a draft to resume.
+ * Reads what the editor opens on once for each mount, so that its own autosaves neither re-render
+ * it nor appear as a draft to resume.
  */
-export function useDraft(blendId: string | null) {
+export function useEditorContent(params: EditorParams) {
   const database = useDatabase();
   const mountId = useId();
   return useQuery({
-    queryKey: ["draft", blendId, mountId],
-    queryFn: () => findDraft(database, blendId),
+    queryKey: ["editor", params, mountId],
+    queryFn: () => findEditorContent(database, params),
     gcTime: 0,
   });
 }
