@@ -1,22 +1,23 @@
-import { findLogContent } from "@dabba/app/data/logs/detail-repository";
-import { useNotebookQuery } from "@dabba/app/data/notebook-queries";
-import { listCookSummaries, listVersionHistory } from "./repository";
+import { useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { findBlendHistory, findLogDiff, listVersionHistory } from "./repository";
 
-export function useCookSummaries(blendId: string) {
-  return useNotebookQuery(["cook-summaries", blendId], (database) =>
-    listCookSummaries(database, blendId),
+export function useBlendHistory(blendId: string) {
+  return useNotebookQuery(["blend-history", blendId], (database) =>
+    findBlendHistory(database, blendId),
   );
 }
 
-/** One side of a comparison. The last log stays in `data` while another loads. */
-export function useLogContent(logId: string) {
-  return useNotebookQuery(["log-content", logId], (database) => findLogContent(database, logId), {
-    keepsPreviousData: true,
-  });
+/** The last diff stays in `data` while another pair loads. */
+export function useLogDiff(baseLogId: string, targetLogId: string) {
+  return useNotebookQuery(
+    ["log-diff", baseLogId, targetLogId],
+    (database) => findLogDiff(database, baseLogId, targetLogId),
+    { keepsPreviousData: true },
+  );
 }
 
 export function useVersionHistory(blendId: string) {
-  return useNotebookQuery(["version-history", blendId], (database) =>
-    listVersionHistory(database, blendId),
+  return useNotebookList(["version-history", blendId], (database, cursor: number | null) =>
+    listVersionHistory(database, blendId, cursor),
   );
 }
