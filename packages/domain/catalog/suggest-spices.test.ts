@@ -1,4 +1,4 @@
-import { suggestSpices } from "./suggest-spices";
+import { suggestSpices, suggestStockNames } from "./suggest-spices";
 
 const listNames = (query, stock, phase) =>
   suggestSpices(query, stock, phase).map((suggestion) => suggestion.name);
@@ -39,4 +39,12 @@ test("lists the phase's common spices for an empty query", () => {
 
 test("suggests nothing for an unknown name", () => {
   expect(listNames("xyz", [], "powder")).toEqual([]);
+});
+
+test("suggests the catalog name of a new stock item from an alias", () => {
+  expect(suggestStockNames("haldi", [])).toEqual(["Turmeric"]);
+});
+
+test("suggests no stock name that is registered under an alias", () => {
+  expect(suggestStockNames("turm", [{ id: "1", name: "Haldi", inStock: true }])).toEqual([]);
 });

@@ -30,6 +30,18 @@ function createSuggestion(name: string, phase: SpicePhase, item?: StockSpice): S
   };
 }
 
+function listUnstockedSpices(stock: readonly StockSpice[]) {
+  const stockedSpices = new Set(stock.map((item) => findCatalogSpice(item.name)));
+  return SPICE_CATALOG.filter((spice) => !stockedSpices.has(spice));
+}
+
+/** Suggests the catalog names that match `query` and are not in `stock` under any name. */
+export function suggestStockNames(query: string, stock: readonly StockSpice[]): string[] {
+  return filterByName(listUnstockedSpices(stock), query)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((spice) => spice.name);
+}
+
 /**
  * Suggests spices for `query`: stock first, then the catalog's spices that are not in stock under
  * any name. Among equal matches, those usual in `phase` come first. An empty query lists only those.
@@ -39,11 +51,9 @@ export function suggestSpices(
   stock: readonly StockSpice[],
   phase: SpicePhase,
 ): SpiceSuggestion[] {
-  const stockedSpices = new Set(stock.map((item) => findCatalogSpice(item.name)));
-  const unstockedSpices = SPICE_CATALOG.filter((spice) => !stockedSpices.has(spice));
   const groups = [
     stock.map((item) => createSuggestion(item.name, phase, item)),
-    unstockedSpices.map((spice) => createSuggestion(spice.name, phase)),
+    listUnstockedSpices(stock).map((spice) => createSuggestion(spice.name, phase)),
   ];
 
   return groups

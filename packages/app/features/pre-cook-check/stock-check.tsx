@@ -1,11 +1,10 @@
 import { QueryContent } from "@dabba/app/components/query-content";
 import { SpiceDot } from "@dabba/app/components/spice-dot";
-import { useSettings } from "@dabba/app/data/settings/queries";
+import { useAgedDays } from "@dabba/app/data/settings/queries";
 import { useAddStockItems, useStock } from "@dabba/app/data/stock/queries";
 import { useToday } from "@dabba/app/provider/today";
 import { formatCount } from "@dabba/domain/format-count";
 import type { SpiceLine } from "@dabba/domain/model/recipe";
-import { DEFAULT_AGED_DAYS } from "@dabba/domain/model/settings";
 import {
   countDistinctSpices,
   findStockWarnings,
@@ -23,7 +22,7 @@ import { View } from "react-native";
 import { match } from "ts-pattern";
 
 export function StockCheck({ spices }: { spices: SpiceLine[] }) {
-  const agedDays = useSettings().data?.agedDays ?? DEFAULT_AGED_DAYS;
+  const agedDays = useAgedDays();
   const today = useToday();
   return (
     <QueryContent query={useStock()} subject="your stock" skeleton={null}>
