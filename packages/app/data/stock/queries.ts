@@ -12,7 +12,7 @@ import {
   updateStockItem,
 } from "./repository";
 
-const STOCK_KEY = ["stock"] as const;
+export const STOCK_KEY = ["stock"] as const;
 
 export function useStock() {
   const database = useDatabase();
