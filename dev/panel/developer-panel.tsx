@@ -4,7 +4,7 @@ import { Input } from "@dabba/ui/elements/input";
 import { Screen, ScreenBody } from "@dabba/ui/elements/screen";
 import { ScreenTitle } from "@dabba/ui/elements/screen-title";
 import { Text } from "@dabba/ui/elements/text";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { DATA_SETS } from "../sample-data/data-sets";
@@ -19,6 +19,15 @@ const STATUS_TEXTS = {
   success: "Write complete",
   error: "Write failed",
 };
+
+/** Every absolute path has a route, because the not-found screen matches the unknown ones. */
+function isRoutePath(text: string): text is Extract<Href, string> {
+  return text.startsWith("/");
+}
+
+function openPath(text: string) {
+  if (isRoutePath(text)) router.navigate(text);
+}
 
 interface DeveloperPanelProps {
   services: DevServices;
@@ -50,11 +59,11 @@ export function DeveloperPanel({ services, onClose }: DeveloperPanelProps) {
           </Text>
         )}
         <Input
-          aria-label="Open a path"
+          label="Open a path"
           placeholder="Open a path, such as /blends/keema"
           autoCapitalize="none"
           autoCorrect={false}
-          onSubmitEditing={({ nativeEvent }) => router.navigate(nativeEvent.text)}
+          onSubmitEditing={({ nativeEvent }) => openPath(nativeEvent.text.trim())}
         />
         <ChipGroup label="Data set" role="group">
           {Object.values(DATA_SETS).map((dataSet) => (
