@@ -1,0 +1,39 @@
+import { NOTEBOOK_KEY, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
+import { type CookProgress, getCookProgress, updateCookProgress } from "./repository";
+
+export interface LineCheck {
+  lineKey: string;
+  isChecked: boolean;
+}
+
+const getProgressKey = (logId: string) => ["cook-progress", logId];
+
+export function useCookProgress(logId: string) {
+  return useNotebookQuery(getProgressKey(logId), (database) => getCookProgress(database, logId));
+}
+
+export function useSetLineChecked(logId: string) {
+  return useProgressMutation(logId, (progress, { lineKey, isChecked }: LineCheck) => {
+    const otherKeys = progress.checkedLineKeys.filter((key) => key !== lineKey);
+    return { ...progress, checkedLineKeys: isChecked ? [...otherKeys, lineKey] : otherKeys };
+  });
+}
+
+export function useSetStepIndex(logId: string) {
+  return useProgressMutation(logId, (progress, stepIndex: number) => ({ ...progress, stepIndex }));
+}
+
+function useProgressMutation<Variables>(
+  logId: string,
+  update: (progress: CookProgress, variables: Variables) => CookProgress,
+) {
+  const queryKey = [...NOTEBOOK_KEY, ...getProgressKey(logId)];
+  return useDatabaseMutation<Variables, void, CookProgress>({
+    affectedKey: queryKey,
+    errorMessage: "Couldn't save your place in the recipe.",
+    write: (database, variables) =>
+      updateCookProgress(database, logId, (progress) => update(progress, variables)),
+    optimistic: { queryKey, update },
+  });
+}
