@@ -1,0 +1,55 @@
+import {
+  formatSaltGrams,
+  formatScaledIngredientGrams,
+  formatScaledSpiceAmount,
+} from "../amounts/format-amount";
+import type { ScaledRecipe } from "../model/recipe";
+import { hasSaltBasis } from "../scaling/salt";
+import type { IngredientRow, SaltRow, SpiceRow } from "./adjustment-rows";
+
+export interface RowText {
+  name: string;
+  /** What went in: "3 tsp", "Left out", or "" for a line without an amount. */
+  amountText: string;
+  /** "Planned 2 tsp" or "Not in the recipe". Null for a line without an adjustment. */
+  plannedText: string | null;
+}
+
+const UNPLANNED_TEXT = "Not in the recipe";
+
+export function formatSpiceRow(row: SpiceRow): RowText {
+  return formatLineRow(row, formatScaledSpiceAmount);
+}
+
+export function formatIngredientRow(row: IngredientRow): RowText {
+  return formatLineRow(row, formatScaledIngredientGrams);
+}
+
+export function formatSaltRow(
+  { planned, actual, adjustment }: SaltRow,
+  snapshot: ScaledRecipe,
+): RowText {
+  const isPlanned = hasSaltBasis(snapshot);
+  const plannedText = isPlanned ? `Planned ${formatSaltGrams(planned)}` : UNPLANNED_TEXT;
+  return {
+    name: "Salt",
+    amountText: isPlanned || adjustment ? formatSaltGrams(actual) : "",
+    plannedText: adjustment && plannedText,
+  };
+}
+
+function formatLineRow<Row extends SpiceRow | IngredientRow>(
+  { line: { name }, planned, actual, adjustment }: Row,
+  formatAmount: (line: Row["line"]) => string,
+): RowText {
+  const amountText = actual ? formatAmount(actual) : "Left out";
+  if (!adjustment) return { name, amountText, plannedText: null };
+  if (!planned) return { name, amountText, plannedText: UNPLANNED_TEXT };
+
+  const prefix = planned.name === name ? "Planned" : `Planned ${planned.name}`;
+  return {
+    name,
+    amountText,
+    plannedText: `${prefix} ${formatAmount(planned) || "with no weight"}`,
+  };
+}
