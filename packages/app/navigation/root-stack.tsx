@@ -3,6 +3,7 @@ import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
+import { useNotificationTaps } from "./use-notification-taps";
 
 export function RootStack() {
   const scheme = useThemeScheme();
@@ -17,6 +18,7 @@ export function RootStack() {
   );
 
   useEffect(() => hideSplashScreen(), []);
+  useNotificationTaps();
 
   return (
     <ThemeProvider value={theme}>

@@ -1,5 +1,9 @@
-import { selectionAsync } from "expo-haptics";
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
 
 export function playSelectionHaptic(): void {
   void selectionAsync();
+}
+
+export function playAlertHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Warning);
 }

@@ -6,6 +6,9 @@ import { Screen, ScreenFooter } from "@dabba/ui/elements/screen";
 import { SegmentedControl } from "@dabba/ui/elements/segmented-control";
 import { useState } from "react";
 import { View } from "react-native";
+import { CookEffects } from "./cook-mode/cook-effects";
+import { CookTab } from "./cook-mode/cook-tab";
+import { TimerChips } from "./cook-mode/timer-chips";
 import { FinishButton, ImproveButton } from "./footer-buttons";
 import { LogHeader } from "./log-header";
 import { RecipeTab } from "./recipe/recipe-tab";
@@ -52,10 +55,19 @@ function LogContent({ log }: { log: LogDetail }) {
           onSelect={setTab}
         />
       </View>
-      {tab === "recipe" ? <RecipeTab log={log} /> : <ResultTab log={log} />}
+      {isCooking && <CookEffects logId={log.id} />}
+      {tab === "recipe" && (isCooking ? <CookTab log={log} /> : <RecipeTab log={log} />)}
+      {tab === "result" && <ResultTab log={log} />}
       <ScreenFooter>
         {isCooking ? (
-          <FinishButton logId={log.id} onFinished={() => setTab("result")} />
+          <>
+            <TimerChips
+              logId={log.id}
+              isStepCardShown={tab === "recipe"}
+              onStepSelected={() => setTab("recipe")}
+            />
+            <FinishButton logId={log.id} onFinished={() => setTab("result")} />
+          </>
         ) : (
           <ImproveButton logId={log.id} blendId={log.blendId} />
         )}

@@ -1,0 +1,121 @@
+import { PhaseHeading } from "@dabba/app/components/phase-heading";
+import { useDeleteAdjustment } from "@dabba/app/data/adjustments/queries";
+import type { LineCheck } from "@dabba/app/data/cook-progress/queries";
+import type { CookLog } from "@dabba/app/data/logs/detail-repository";
+import {
+  type IngredientRow,
+  listAdjustmentRows,
+  type SaltRow,
+  type SpiceRow,
+} from "@dabba/domain/adjustments/adjustment-rows";
+import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
+import {
+  formatIngredientRow,
+  formatSaltRow,
+  formatSpiceRow,
+} from "@dabba/domain/adjustments/format-row";
+import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
+import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "@dabba/domain/scaling/salt";
+import { Button } from "@dabba/ui/elements/button";
+import { Card } from "@dabba/ui/elements/card";
+import { Section } from "@dabba/ui/elements/section";
+import { SeparatedRows } from "@dabba/ui/elements/separator";
+import Plus from "lucide-react-native/icons/plus";
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { AdjustmentSheet, NEW_LINE_KEYS } from "./adjustment-sheet";
+import { RecipeRow } from "./recipe-row";
+
+interface RecipeLinesProps {
+  log: CookLog;
+  checkedLineKeys?: string[];
+  /** Makes the lines a checklist. */
+  onCheck?: (check: LineCheck) => void;
+}
+
+/** A log's spices, ingredients and salt as they went in. Each line can be adjusted. */
+export const RecipeLines = memo(function RecipeLines({
+  log,
+  checkedLineKeys = [],
+  onCheck,
+}: RecipeLinesProps) {
+  const { mutate: deleteAdjustment } = useDeleteAdjustment(log.id);
+  const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
+  const rows = listAdjustmentRows(log.snapshot, log.adjustments);
+
+  const getRowProps = ({ key, actual, adjustment }: SpiceRow | IngredientRow | SaltRow) => ({
+    lineKey: key,
+    isOmitted: actual === null,
+    isChecked: checkedLineKeys.includes(key),
+    adjustmentId: adjustment?.id,
+    onCheck,
+    onEdit: setEditedLineKey,
+    onUndo: deleteAdjustment,
+  });
+
+  return (
+    <>
+      <Section title="Spices" detail="Tap an amount to change it">
+        <Card className="py-1">
+          {groupSpicesByPhase(rows.spices).map(({ phase, lines }) => (
+            <View key={phase}>
+              <PhaseHeading phase={phase} />
+              <SeparatedRows>
+                {lines.map((row) => (
+                  <RecipeRow key={row.key} isSpice {...formatSpiceRow(row)} {...getRowProps(row)} />
+                ))}
+              </SeparatedRows>
+            </View>
+          ))}
+          <AddLineButton
+            label="Add a spice"
+            onPress={() => setEditedLineKey(NEW_LINE_KEYS.spice)}
+          />
+        </Card>
+      </Section>
+      <Section title="Ingredients and salt">
+        <Card className="py-1">
+          <SeparatedRows>
+            {rows.ingredients.map((row) => (
+              <RecipeRow key={row.key} {...formatIngredientRow(row)} {...getRowProps(row)} />
+            ))}
+            <RecipeRow
+              caption={formatSaltCaption(log)}
+              {...formatSaltRow(rows.salt, log.snapshot)}
+              {...getRowProps(rows.salt)}
+            />
+          </SeparatedRows>
+          <AddLineButton
+            label="Add an ingredient"
+            onPress={() => setEditedLineKey(NEW_LINE_KEYS.ingredient)}
+          />
+        </Card>
+      </Section>
+      {editedLineKey !== null && (
+        <AdjustmentSheet
+          logId={log.id}
+          rows={rows}
+          lineKey={editedLineKey}
+          onClose={() => setEditedLineKey(null)}
+        />
+      )}
+    </>
+  );
+});
+
+function AddLineButton(props: { label: string; onPress: () => void }) {
+  return (
+    <View className="border-border border-t">
+      <Button icon={Plus} variant="ghost" className="justify-start px-0" {...props} />
+    </View>
+  );
+}
+
+function formatSaltCaption({ snapshot, adjustments }: CookLog): string {
+  const recipe = applyAdjustments(snapshot, adjustments);
+  const parts = [
+    hasSaltBasis(recipe) && formatSaltBasis(recipe),
+    formatSaltTeaspoons(recipe.saltGrams),
+  ];
+  return parts.filter(Boolean).join("\n") || "No weights to calculate it from";
+}
