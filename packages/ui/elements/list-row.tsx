@@ -23,7 +23,7 @@ export function ListRow({ icon, label, value, onPress }: ListRowProps) {
       <IconCircle icon={icon} />
       <Text className="shrink grow">{label}</Text>
       {value ? (
-        <Text variant="secondary" className="shrink text-right">
+        <Text variant="secondary" className="max-w-[45%] text-right">
           {value}
         </Text>
       ) : null}
