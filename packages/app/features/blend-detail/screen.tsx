@@ -1,3 +1,4 @@
+import { GuideHint } from "@dabba/app/components/guide-hint";
 import { QueryContent } from "@dabba/app/components/query-content";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
 import { StepSection } from "@dabba/app/components/step-section";
@@ -44,6 +45,7 @@ function BlendContent({ blend }: { blend: BlendDetail }) {
       <BlendHeader blend={blend} servings={servings} />
       <ScreenBody>
         <BlendSummary blend={blend} />
+        <GuideHint step="cook" />
         <ProportionsCard spices={recipe.spices} scaledSpices={scaledRecipe.spices} />
         <SpiceSection spices={scaledRecipe.spices} servings={servings} />
         <IngredientSection ingredients={scaledRecipe.ingredients} />

@@ -1,3 +1,4 @@
+import { GuideHint } from "@dabba/app/components/guide-hint";
 import type { EditorSource } from "@dabba/app/data/drafts/editor-content";
 import { Notice } from "@dabba/ui/elements/notice";
 import { ScreenFormBody } from "@dabba/ui/elements/screen";
@@ -27,6 +28,7 @@ export function EditorBody({ form, source, onImportPress }: EditorBodyProps) {
 
   return (
     <ScreenFormBody ref={scrollRef}>
+      <GuideHint step={log ? "done" : "create"} />
       {versionNotice ? <Notice icon={GitBranch} tone="warning" message={versionNotice} /> : null}
       {blend && log && <AdjustmentOffer form={form} recipe={blend.version.recipe} log={log} />}
       <ImportPrompt control={control} onPress={onImportPress} />

@@ -1,3 +1,4 @@
+import { GuideHint } from "@dabba/app/components/guide-hint";
 import { QueryContent } from "@dabba/app/components/query-content";
 import { StepSection } from "@dabba/app/components/step-section";
 import {
@@ -49,6 +50,7 @@ function CookContent({ log, stepIndex, checkedLineKeys }: CookProgress & { log: 
 
   return (
     <ScreenBody ref={scrollRef}>
+      <GuideHint step="rate" />
       <CurrentStep log={log} stepIndex={stepIndex} onSelectStep={setStepIndex} />
       <RecipeLines log={log} checkedLineKeys={checkedLineKeys} onCheck={setLineChecked} />
       <StepSection steps={log.snapshot.steps} currentIndex={stepIndex} onSelect={setStepIndex} />

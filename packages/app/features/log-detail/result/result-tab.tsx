@@ -1,3 +1,4 @@
+import { GuideHint } from "@dabba/app/components/guide-hint";
 import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { ScreenFormBody } from "@dabba/ui/elements/screen";
 import { PhotoSection } from "../photos/photo-section";
@@ -9,6 +10,7 @@ import { RatingSection } from "./rating-section";
 export function ResultTab({ log }: { log: LogDetail }) {
   return (
     <ScreenFormBody>
+      <GuideHint step={log.status === "cooking" ? "rate" : "improve"} />
       <ChangesSection log={log} />
       <RatingSection
         logId={log.id}
