@@ -65,7 +65,7 @@ export function CardExporter({ content }: { content: CardContent }) {
 function PermissionDialog({ onClose }: { onClose: () => void }) {
   const { systemSettings } = useServices();
   const openSettings = useMutation({
-    meta: { errorMessage: "Couldn't open Settings." },
+    meta: { errorMessage: "Couldn't open your phone's settings." },
     mutationFn: () => systemSettings.open(),
     onSettled: onClose,
   });

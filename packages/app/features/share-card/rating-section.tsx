@@ -32,10 +32,7 @@ function RatingRow({ label, value }: { label: string; value: number | undefined 
         RATING_VALUES.map((level) => (
           <View
             key={level}
-            className={mergeClasses(
-              "h-2 w-4 rounded",
-              level <= value ? "bg-primary" : "bg-input opacity-25",
-            )}
+            className={mergeClasses("h-2 w-4 rounded", level <= value ? "bg-primary" : "bg-border")}
           />
         ))
       ) : (

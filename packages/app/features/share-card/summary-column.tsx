@@ -10,6 +10,9 @@ import type { CardContent } from "./card-content";
 import { CardSection, CardText } from "./card-text";
 import { RatingSection } from "./rating-section";
 
+/** A longer note takes the smaller text size, which keeps the two columns closer in height. */
+const LONG_NOTE_LENGTH = 400;
+
 interface SummaryColumnProps {
   content: CardContent;
   photo: ReactNode;
@@ -23,7 +26,9 @@ export function SummaryColumn({ content: { recipe, result }, photo }: SummaryCol
       <SaltStatistic recipe={recipe} />
       {result?.note ? (
         <CardSection title="Note" className="gap-2">
-          <CardText className="text-sm">{result.note}</CardText>
+          <CardText className={result.note.length > LONG_NOTE_LENGTH ? "text-xs" : "text-sm"}>
+            {result.note}
+          </CardText>
         </CardSection>
       ) : null}
       <View className="mt-auto flex-row items-center gap-2">

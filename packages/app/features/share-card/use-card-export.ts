@@ -12,7 +12,7 @@ interface CaptureRequest {
   onReady: (target: CaptureTarget) => void;
 }
 
-/** Saves or shares the card as a PNG. The caller mounts `CaptureView` while `captureRequest` is set. */
+/** Saves or shares a PNG. The caller must mount `CaptureView` while `captureRequest` is set. */
 export function useCardExport() {
   const { photoLibrary, shareSheet } = useServices();
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(null);

@@ -1,0 +1,42 @@
+import type { Page } from "@playwright/test";
+import type { Scene } from "../support/scene";
+
+const LOG_PATH = "/share-card?logId=chicken-curry-log-6";
+
+const getSaveButton = (page: Page) => page.getByRole("button", { name: "Save to photos" });
+const waitForCard = (page: Page) => getSaveButton(page).waitFor();
+
+export const scenes: Scene[] = [
+  { name: "log", dataSet: "sample", path: LOG_PATH, open: waitForCard },
+  {
+    name: "blend",
+    dataSet: "sample",
+    path: "/share-card?versionId=keema-v1&servings=6",
+    open: waitForCard,
+  },
+  { name: "long", dataSet: "edge-cases", path: "/share-card?logId=long-log-6", open: waitForCard },
+  {
+    name: "permission-denied",
+    dataSet: "sample",
+    path: LOG_PATH,
+    options: { photoLibrary: "denied" },
+    async open(page) {
+      await getSaveButton(page).click();
+      await page.getByRole("button", { name: "Open settings" }).waitFor();
+    },
+  },
+  {
+    name: "loading",
+    dataSet: "empty",
+    options: { databaseReads: "stalled" },
+    path: LOG_PATH,
+    open: (page) => page.getByRole("heading", { name: "Share card" }).waitFor(),
+  },
+  {
+    name: "error",
+    dataSet: "empty",
+    options: { databaseReads: "failing" },
+    path: LOG_PATH,
+    open: (page) => page.getByText("Couldn't open this log").waitFor(),
+  },
+];
