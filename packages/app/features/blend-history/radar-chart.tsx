@@ -49,16 +49,17 @@ interface SeriesProps {
   radius: number;
 }
 
-/** A dashed outline. Its markers are rings, which stay visible around an equal target rating. */
+/** A dashed outline. If it has gaps, rings mark its points, visible around the target's markers. */
 function BaseSeries({ ratings, radius }: SeriesProps) {
   const colors = useThemeColors();
-  const { outlinePath, markers } = calculateRadarSeries(ratings, radius);
+  const { outlinePath, markers, isComplete } = calculateRadarSeries(ratings, radius);
   return (
     <G stroke={colors["muted-foreground"]} strokeWidth={1.5}>
       <Path d={outlinePath} fill="none" strokeDasharray="4 3" />
-      {markers.map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={4.5} fill={colors.card} strokeWidth={1} />
-      ))}
+      {!isComplete &&
+        markers.map(({ x, y }, index) => (
+          <Circle key={index} cx={x} cy={y} r={4.5} fill={colors.card} strokeWidth={1} />
+        ))}
     </G>
   );
 }

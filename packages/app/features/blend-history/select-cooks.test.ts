@@ -1,9 +1,9 @@
 import { listRatedAxes, replacePairSide, selectCookPair, selectTrendPage } from "./select-cooks";
 import { buildCooks } from "./test/build-cooks";
 
-it("lists the axes that any cook has rated, in display order", () => {
+it("lists the axes that any cook has rated, in alphabetical order", () => {
   const cooks = buildCooks([{ ratings: { aroma: 1 } }, {}, { ratings: { heat: 2 } }]);
-  expect(listRatedAxes(cooks)).toEqual(["heat", "aroma"]);
+  expect(listRatedAxes(cooks)).toEqual(["aroma", "heat"]);
 });
 
 it.each([

@@ -8,8 +8,11 @@ export type PairSide = "base" | "target";
 export type CookPair = Record<PairSide, CookSummary>;
 export type CookPairIds = Record<PairSide, string>;
 
+/** In alphabetical order. */
+export const TREND_AXES = [...RATING_AXES].sort();
+
 export function listRatedAxes(cooks: CookSummary[]): RatingAxis[] {
-  return RATING_AXES.filter((axis) => cooks.some((cook) => cook.ratings[axis]));
+  return TREND_AXES.filter((axis) => cooks.some((cook) => cook.ratings[axis]));
 }
 
 /**

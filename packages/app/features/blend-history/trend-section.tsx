@@ -1,6 +1,6 @@
 import type { CookSummary } from "@dabba/app/data/blend-history/repository";
 import { AXIS_LABELS } from "@dabba/domain/labels";
-import { RATING_AXES, type RatingAxis } from "@dabba/domain/model/cook-log";
+import type { RatingAxis } from "@dabba/domain/model/cook-log";
 import { Button } from "@dabba/ui/elements/button";
 import { Card } from "@dabba/ui/elements/card";
 import { Chip, ChipRow } from "@dabba/ui/elements/chip";
@@ -14,7 +14,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { View } from "react-native";
 import { EmptyCard } from "./empty-card";
-import { listRatedAxes, selectTrendPage } from "./select-cooks";
+import { listRatedAxes, selectTrendPage, TREND_AXES } from "./select-cooks";
 import { TrendChart } from "./trend-chart";
 
 export function TrendSection({
@@ -26,7 +26,7 @@ export function TrendSection({
 }) {
   const [selectedAxis, setSelectedAxis] = useState<RatingAxis | null>(null);
   const ratedAxes = listRatedAxes(cooks);
-  const unratedAxes = RATING_AXES.filter((axis) => !ratedAxes.includes(axis));
+  const unratedAxes = TREND_AXES.filter((axis) => !ratedAxes.includes(axis));
   const visibleAxis = selectedAxis ?? ratedAxes[0];
 
   return (
