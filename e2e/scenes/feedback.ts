@@ -18,6 +18,7 @@ export const scenes: Scene[] = [
       await sendFeedback(page, "Please add stone flower to the spice list.", "Queued");
       await page.getByRole("button", { name: "Edit and send again" }).click();
       await page.getByText("Editing a failed report").waitFor();
+      await page.getByText("Thank you.").waitFor({ state: "hidden" });
     },
   },
   {

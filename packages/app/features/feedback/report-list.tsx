@@ -68,7 +68,7 @@ function ReportCard({ item, onEdit }: ReportListProps & { item: FeedbackItem }) 
       </View>
       <Text numberOfLines={6}>{item.text}</Text>
       {item.status === "queued" && (
-        <Text variant="secondary">Saved. It is sent as soon as Dabba can connect.</Text>
+        <Text variant="secondary">Dabba will send it as soon as it can.</Text>
       )}
       {item.status === "failed" && (
         <Button

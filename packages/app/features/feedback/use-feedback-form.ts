@@ -48,7 +48,7 @@ export function useFeedbackForm() {
         onSuccess() {
           clearForm();
           Keyboard.dismiss();
-          toast.success("Thank you for your feedback");
+          toast.success("Thank you. It's saved under Your reports.", { id: "feedback-saved" });
           startSync();
         },
         onSettled() {

@@ -22,8 +22,7 @@ const NOTICES: Record<Exclude<BillingOutcome, "unlocked">, ComponentProps<typeof
   },
   unverified: {
     ...DELAY,
-    message:
-      "Your purchase is safe, but we couldn't confirm it yet. Pro unlocks as soon as we can.",
+    message: "Your purchase is safe. Pro unlocks as soon as we can confirm it.",
   },
   invalid: {
     ...FAILURE,

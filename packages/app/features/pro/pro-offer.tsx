@@ -14,7 +14,7 @@ function describeLimit(limit: LimitName | undefined): string {
   return match(limit)
     .with("logs", () => `You have used all ${FREE_LOG_LIMIT} free logs.`)
     .with("versions", () => `This blend has used all ${FREE_VERSION_LIMIT} free versions.`)
-    .otherwise(() => "A great blend takes many cooks.");
+    .otherwise(() => "The free plan limits logs and versions.");
 }
 
 export function ProOffer({ limit }: { limit?: LimitName }) {

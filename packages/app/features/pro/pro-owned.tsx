@@ -37,9 +37,7 @@ function RestoreCodeCard({ restoreCode }: { restoreCode: string }) {
           {restoreCode}
         </Text>
       </View>
-      <Text variant="secondary">
-        Keep it somewhere safe. It unlocks Pro on your next phone, iPhone or Android.
-      </Text>
+      <Text variant="secondary">Keep it somewhere safe. It unlocks Pro on your next phone.</Text>
       <Button label="Copy code" icon={Copy} variant="secondary" onPress={copyCode} />
     </Card>
   );

@@ -51,6 +51,7 @@ export function PurchaseActions() {
         <Button
           label="Restore purchase"
           variant="ghost"
+          size="small"
           isLoading={isRestoring}
           disabled={isPending && !isRestoring}
           onPress={() => mutate("restore")}
@@ -59,6 +60,7 @@ export function PurchaseActions() {
         <Button
           label="Restore with code"
           variant="ghost"
+          size="small"
           disabled={isPending}
           onPress={() => setIsCodeSheetOpen(true)}
           className="grow px-0"

@@ -14,7 +14,7 @@ export function RestoreCodeSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title="Restore with code"
-      subtitle="Find it in Settings, on the phone that has Pro."
+      subtitle="Find it in Settings on your other phone."
       onClose={onClose}
     >
       <RestoreCodeForm />
