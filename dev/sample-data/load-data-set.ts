@@ -1,13 +1,10 @@
 import { getEntitlement } from "@dabba/app/data/entitlement/repository";
 import { updateSettings } from "@dabba/app/data/settings/repository";
 import type { Database } from "@dabba/app/db/database";
-import { editorDrafts } from "@dabba/app/db/schema/drafts";
 import { entitlement } from "@dabba/app/db/schema/entitlement";
-import { feedbackItems } from "@dabba/app/db/schema/feedback";
-import { blends, cookLogs } from "@dabba/app/db/schema/notebook";
-import { settings } from "@dabba/app/db/schema/settings";
-import { spiceStock } from "@dabba/app/db/schema/stock";
+import { cookLogs } from "@dabba/app/db/schema/notebook";
 import type { DeviceServices } from "@dabba/app/services/services";
+import { sql } from "drizzle-orm";
 import { Asset } from "expo-asset";
 import type { DataSet } from "./data-sets";
 import { insertNotebook } from "./insert-notebook";
@@ -45,18 +42,22 @@ export async function setPro(database: Database, isPro: boolean) {
 
 async function eraseAppData(database: Database, { notifications, photoStorage }: DeviceServices) {
   const logs = await database.select({ id: cookLogs.id }).from(cookLogs);
-  await database.transaction(async (transaction) => {
-    const tables = [
-      cookLogs,
-      blends,
-      editorDrafts,
-      spiceStock,
-      feedbackItems,
-      entitlement,
-      settings,
-    ];
-    for (const table of tables) await transaction.delete(table);
-  });
+  await truncateTables(database);
   await notifications.cancelLogNotifications(logs.map((log) => log.id));
   await photoStorage.deletePhotos(await photoStorage.listPhotoPaths());
+}
+
+async function truncateTables(database: Database) {
+  const tables = await database.values<[string]>(
+    sql`select name from sqlite_schema where type = 'table'`,
+  );
+  // With foreign keys on, SQLite deletes row by row instead of truncating.
+  await database.run(sql`pragma foreign_keys = off`);
+  try {
+    await database.transaction(async (transaction) => {
+      for (const [name] of tables) await transaction.run(sql`delete from ${sql.identifier(name)}`);
+    });
+  } finally {
+    await database.run(sql`pragma foreign_keys = on`);
+  }
 }
