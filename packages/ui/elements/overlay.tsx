@@ -1,5 +1,5 @@
 import * as Dialog from "@rn-primitives/dialog";
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useId } from "react";
 import type { ColorScheme } from "../theme/colors";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
 import { useOverlayLayer } from "./overlay-host";
@@ -15,10 +15,12 @@ interface OverlayProps {
 export function Overlay({ scheme, onClose, children }: PropsWithChildren<OverlayProps>) {
   const screenScheme = useThemeScheme();
   const hostName = useOverlayLayer("sheet");
+  // The portal host sets no keys, so an overlay that replaces another would inherit its state.
+  const contentKey = useId();
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
       <Dialog.Portal hostName={hostName}>
-        <Dialog.Content className="absolute inset-0 overflow-hidden">
+        <Dialog.Content key={contentKey} className="absolute inset-0 overflow-hidden">
           <ThemeScope scheme={scheme ?? screenScheme} className="flex-1">
             {children}
           </ThemeScope>

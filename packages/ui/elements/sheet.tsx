@@ -6,6 +6,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Overlay, OverlayTitle } from "./overlay";
 import { Text } from "./text";
+import { useFocusedInputScroll } from "./use-focused-input-scroll";
 import { useSheetMotion } from "./use-sheet-motion";
 
 const styles = StyleSheet.create({
@@ -77,9 +78,11 @@ function SheetPanel({ title, subtitle, onClose, children }: PropsWithChildren<Sh
 
 /** A sheet's scrolling content, with `footer` buttons in a row that stays above the keyboard. */
 export function SheetBody({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+  const scrollProps = useFocusedInputScroll();
   return (
     <>
       <ScrollView
+        {...scrollProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         className="shrink grow-0"
