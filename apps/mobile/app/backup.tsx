@@ -1,0 +1,1 @@
+export { BackupScreen as default } from "@dabba/app/features/backup/backup-screen";

@@ -1,0 +1,37 @@
+import type { OpenedBackup } from "@dabba/app/services/backup/open-backup";
+import { countRecords, hasRecords } from "@dabba/domain/backup/document";
+import { formatFullDate } from "@dabba/domain/dates/format-date";
+import { Button } from "@dabba/ui/elements/button";
+import FileArchive from "lucide-react-native/icons/file-archive";
+import { ContentsCard } from "./contents-card";
+import { TaskPage } from "./task-page";
+
+interface RestorePreviewProps {
+  backup: OpenedBackup;
+  onRestore: () => void;
+  onChooseFile: () => void;
+}
+
+export function RestorePreview({ backup, onRestore, onChooseFile }: RestorePreviewProps) {
+  const { document, newCounts } = backup;
+  const hasNewRecords = hasRecords(newCounts);
+  return (
+    <TaskPage
+      icon={FileArchive}
+      title={`Backup from ${formatFullDate(document.createdAt)}`}
+      message={
+        hasNewRecords
+          ? "Only what is new to this phone will be added."
+          : "Everything in it is already in your notebook."
+      }
+      actions={
+        <>
+          <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
+          {hasNewRecords && <Button label="Add to my notebook" onPress={onRestore} />}
+        </>
+      }
+    >
+      <ContentsCard title="In this backup" counts={countRecords(document)} newCounts={newCounts} />
+    </TaskPage>
+  );
+}
