@@ -17,6 +17,7 @@ import type {
   RecordCounts,
 } from "@dabba/domain/backup/document";
 import { type MergePlan, planMerge } from "@dabba/domain/backup/plan-merge";
+import { groupBy } from "@dabba/domain/group-by";
 import { inArray } from "drizzle-orm";
 
 export async function countStoredRecords(executor: Executor): Promise<RecordCounts> {
@@ -57,10 +58,15 @@ export async function readReferencedPhotoPaths(executor: Executor): Promise<Set<
 }
 
 async function readRecordsWithLogIds(executor: Executor) {
-  const versions = await listVersions(executor);
+  const blendRows = await executor.query.blends.findMany({
+    columns: { nameKey: false },
+    orderBy: [blends.createdAt, blends.id],
+  });
+  const versionsByBlendId = groupBy(await listVersions(executor), ({ blendId }) => blendId);
+  const versions = blendRows.flatMap(({ id }) => versionsByBlendId.get(id)?.reverse() ?? []);
   const logs = await executor.select({ id: cookLogs.id }).from(cookLogs).orderBy(cookLogs.sequence);
   return {
-    blends: await executor.query.blends.findMany({ columns: { nameKey: false } }),
+    blends: blendRows,
     versions: versions.map(({ blendName, logCount, ...version }): BackupVersion => version),
     logIds: logs.map(({ id }) => id),
     stock: await listStock(executor),
