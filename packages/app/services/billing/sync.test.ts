@@ -1,5 +1,5 @@
 import { createTestBilling } from "@dabba/app/test/billing";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 jest.useFakeTimers();
 

@@ -8,7 +8,7 @@ import {
 import type { Database } from "@dabba/app/db/database";
 import type { StorePurchase } from "@dabba/app/services/store-client";
 import { isAxiosError } from "axios";
-import { differenceInHours } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
 import { match } from "ts-pattern";
 import type { BillingOutcome } from "./types";
 
