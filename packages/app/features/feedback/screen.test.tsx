@@ -1,14 +1,13 @@
+import { changeAppState } from "@dabba/mobile/test/app-state";
 import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { act, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
-import { AppState } from "react-native";
 
 const MESSAGE = "The chart is blank";
 
 async function openFeedback() {
   Constants.expoConfig.version = "1.2.0";
-  AppState.addEventListener.mockClear();
   const app = await createTestApp();
   await app.launch("/feedback");
   return { ...app, ...app.services };
@@ -143,9 +142,7 @@ describe("a queued report", () => {
     await advanceTime(60_000);
 
     api.outcome = "success";
-    for (const [, listener] of AppState.addEventListener.mock.calls) {
-      await act(() => listener("active"));
-    }
+    await changeAppState("active");
 
     expect(await screen.findByText("Sent")).toBeOnTheScreen();
   });
