@@ -9,5 +9,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  // The library's mock returns a new ref on every render, unlike the real hook.
+  useAnimatedRef: () => require("react").useRef(null),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));

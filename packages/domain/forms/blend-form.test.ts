@@ -3,7 +3,11 @@ import { getMessages } from "../test/get-messages";
 import {
   blendDraftSchema,
   blendFormSchema,
+  formatDuplicateName,
+  hasFormChanges,
+  hasRecipeChanges,
   NEW_BLEND_FORM_VALUES,
+  previewSalt,
   toBlendFormValues,
 } from "./blend-form";
 
@@ -41,4 +45,28 @@ test("gives back an unedited recipe", () => {
 test("keeps unfinished text in a draft", () => {
   const draft = { ...NEW_BLEND_FORM_VALUES, name: "Keema ", saltPercent: "1/" };
   expect(blendDraftSchema.parse(draft)).toEqual(draft);
+});
+
+test("previews salt from a typed percentage", () => {
+  const ingredients = [buildIngredientLine({ grams: "175" })];
+  expect(previewSalt({ saltPercent: "1,4", ingredients })).toMatchObject({ saltGrams: "5/2" });
+});
+
+test("previews no salt for an invalid percentage", () => {
+  expect(previewSalt({ saltPercent: "8", ingredients: [buildIngredientLine()] })).toBeNull();
+});
+
+test("sees no change in another spelling of the same percentage", () => {
+  expect(hasFormChanges({ ...values, saltPercent: ",80" }, values)).toBe(false);
+});
+
+test("counts a new name as a change of the form but not of the recipe", () => {
+  const renamedValues = { ...values, name: "Keema matar" };
+  expect(hasFormChanges(renamedValues, values)).toBe(true);
+  expect(hasRecipeChanges(renamedValues, values)).toBe(false);
+});
+
+test("marks the name of a duplicate only if the result is a valid name", () => {
+  expect(formatDuplicateName("Keema")).toBe("Keema copy");
+  expect(formatDuplicateName("a".repeat(56))).toHaveLength(56);
 });

@@ -1,6 +1,7 @@
 import {
   buildImportedRecipe,
   confirmServings,
+  insertEntry,
   listUnresolvedEntries,
   replaceEntry,
   setEntrySkipped,
@@ -33,4 +34,13 @@ test("omits a skipped entry until it is restored", () => {
 
 test("clears the doubt about servings once they are confirmed", () => {
   expect(confirmServings(review, 6)).toMatchObject({ servings: 6, servingsDoubt: null });
+});
+
+test("inserts a line under a new id and leaves its source entry unresolved", () => {
+  const { entries } = insertEntry(review, 1, { kind: "ingredient", line: onionLine });
+  expect(entries).toMatchObject([
+    { id: 0 },
+    { id: 2, kind: "ingredient", sourceText: "2-3 onions" },
+    { id: 1, kind: "doubtful" },
+  ]);
 });

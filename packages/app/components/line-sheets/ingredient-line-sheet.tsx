@@ -44,7 +44,7 @@ export function IngredientLineSheet({ line, draftValues, ...options }: Ingredien
             render={({ field }) => (
               <SwitchRow
                 label="Counts toward salt"
-                description="Water and stock count too. Oil usually doesn't."
+                description="Water and stock count too."
                 value={field.value}
                 onChange={(value) => changeAndTouchField(field, value)}
               />

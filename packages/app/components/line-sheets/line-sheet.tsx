@@ -90,18 +90,20 @@ function LineForm<Values extends FieldValues, Line>({
     <SheetBody
       footer={
         <>
-          {secondaryAction && <Button variant="secondary" {...secondaryAction} className="grow" />}
+          {secondaryAction && (
+            <Button variant="secondary" {...secondaryAction} className="min-w-[136px] grow" />
+          )}
           {onAddAnother && (
             <Button
               label="Add another"
               variant="secondary"
-              className="grow"
+              className="min-w-[136px] grow"
               onPress={addAnotherLine}
             />
           )}
           <Button
             label="Done"
-            className="min-w-[128px] grow"
+            className="min-w-[136px] grow"
             onPress={() => form.handleSubmit((line) => onSubmit(line))()}
           />
         </>

@@ -64,9 +64,10 @@ function SpiceFields({ form, givenValues }: SpiceFieldsProps) {
     setValue("name", name, { shouldDirty: true, shouldValidate: true });
     setValue("stockId", stockId);
     if (!givenValues.phase && !getFieldState("phase").isTouched) setValue("phase", phase);
-    if (!givenValues.amount && !getFieldState("unit").isTouched) {
+    const isMeasureTouched = getFieldState("amount").isTouched || getFieldState("unit").isTouched;
+    if (!givenValues.amount && !isMeasureTouched) {
       setValue("unit", unit);
-      if (!getFieldState("amount").isTouched) setValue("amount", amount, { shouldValidate: true });
+      setValue("amount", amount, { shouldValidate: true });
     }
     Keyboard.dismiss();
   }

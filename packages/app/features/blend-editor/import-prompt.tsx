@@ -17,8 +17,8 @@ export function ImportPrompt({ control, onPress }: { control: BlendControl; onPr
     <PressableCard className="mb-1 flex-row items-center gap-3" onPress={onPress}>
       <IconCircle icon={ClipboardPaste} size="large" />
       <View className="flex-1">
-        <Text className="font-semibold">Have it written down?</Text>
-        <Text variant="secondary">Paste a recipe and Dabba fills this in.</Text>
+        <Text className="font-semibold">Paste a recipe</Text>
+        <Text variant="secondary">Dabba fills in the blend for you.</Text>
       </View>
       <Icon as={ChevronRight} size={18} className="text-muted-foreground" />
     </PressableCard>
