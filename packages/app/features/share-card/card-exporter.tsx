@@ -1,8 +1,6 @@
-import { useServices } from "@dabba/app/provider/services";
+import { PermissionDialog } from "@dabba/app/components/permission-dialog";
 import { Button } from "@dabba/ui/elements/button";
-import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { ScreenBody, ScreenFooter } from "@dabba/ui/elements/screen";
-import { useMutation } from "@tanstack/react-query";
 import Download from "lucide-react-native/icons/download";
 import Share from "lucide-react-native/icons/share";
 import { useCallback, useMemo, useState } from "react";
@@ -57,25 +55,13 @@ export function CardExporter({ content }: { content: CardContent }) {
           onPress={() => shareCard.mutate()}
         />
       </ScreenFooter>
-      {saveCard.data === "denied" && <PermissionDialog onClose={saveCard.reset} />}
+      {saveCard.data === "denied" && (
+        <PermissionDialog
+          title="Dabba can't add to your photos"
+          message="To save the card, open your phone's settings and allow Dabba to add photos. You can still send it with Share."
+          onClose={saveCard.reset}
+        />
+      )}
     </>
-  );
-}
-
-function PermissionDialog({ onClose }: { onClose: () => void }) {
-  const { systemSettings } = useServices();
-  const openSettings = useMutation({
-    meta: { errorMessage: "Couldn't open your phone's settings." },
-    mutationFn: () => systemSettings.open(),
-    onSettled: onClose,
-  });
-  return (
-    <ConfirmDialog
-      title="Dabba can't add to your photos"
-      message="To save the card, open your phone's settings and allow Dabba to add photos. You can still send it with Share."
-      actions={[{ label: "Open settings", onPress: () => openSettings.mutate() }]}
-      cancelLabel="Not now"
-      onCancel={onClose}
-    />
   );
 }

@@ -1,19 +1,23 @@
+import { PermissionDialog } from "@dabba/app/components/permission-dialog";
 import { StoredPhoto } from "@dabba/app/components/stored-photo";
 import type { LogPhoto } from "@dabba/app/data/logs/detail-repository";
 import { MAX_PHOTO_COUNT } from "@dabba/domain/model/cook-log";
 import { Section } from "@dabba/ui/elements/section";
-import CameraOff from "lucide-react-native/icons/camera-off";
 import { memo, type PropsWithChildren, useState } from "react";
 import { Keyboard, Pressable, View } from "react-native";
-import { PermissionNotice } from "../permission-notice";
 import { AddPhotoTile } from "./add-photo-tile";
 import { PhotoViewer } from "./photo-viewer";
 import { usePhotoImport } from "./use-photo-import";
 
-const DENIED_MESSAGES = {
-  camera:
-    "Dabba can't use the camera. Turn on Camera for Dabba in your phone's settings, or choose a photo from your library.",
-  library: "Dabba can't see your photos. Turn on Photos for Dabba in your phone's settings.",
+const DENIED_TEXTS = {
+  camera: {
+    title: "Dabba can't use the camera",
+    message: "Turn on Camera for Dabba in your phone's settings, or choose from your library.",
+  },
+  library: {
+    title: "Dabba can't see your photos",
+    message: "Turn on Photos for Dabba in your phone's settings, then try again.",
+  },
 };
 
 interface PhotoSectionProps {
@@ -23,7 +27,10 @@ interface PhotoSectionProps {
 
 export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoSectionProps) {
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
-  const { importPhotos, isImporting, deniedSource } = usePhotoImport(logId, remainingCount);
+  const { importPhotos, isImporting, deniedSource, clearDenial } = usePhotoImport(
+    logId,
+    remainingCount,
+  );
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
   function openViewer(index: number) {
@@ -53,10 +60,8 @@ export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoS
             </GridCell>
           )}
         </View>
-        {deniedSource && (
-          <PermissionNotice icon={CameraOff} message={DENIED_MESSAGES[deniedSource]} />
-        )}
       </Section>
+      {deniedSource && <PermissionDialog {...DENIED_TEXTS[deniedSource]} onClose={clearDenial} />}
       {viewedIndex !== null && (
         <PhotoViewer
           logId={logId}

@@ -20,5 +20,6 @@ export function usePhotoImport(logId: string, maxCount: number) {
     isImporting: pickPhotos.isPending || addPhotos.isPending,
     /** The source of the latest attempt, if its permission was denied. */
     deniedSource: pickPhotos.data?.status === "denied" ? pickPhotos.variables : undefined,
+    clearDenial: pickPhotos.reset,
   };
 }
