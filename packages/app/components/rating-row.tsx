@@ -7,7 +7,9 @@ import { memo } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
 /** Fits the longest axis label, so that all rows of a card wrap at the same width. */
-const LABEL_WIDTH = 88;
+const LABEL_WIDTH = 90;
+/** Fits the label and its caption, so that rating an axis does not change the row height. */
+const LABEL_HEIGHT = 38;
 
 interface RatingRowProps {
   axis: RatingAxis;
@@ -28,7 +30,10 @@ export const RatingRow = memo(function RatingRow({
   const label = AXIS_LABELS[axis];
   return (
     <View className="min-h-[52px] flex-row flex-wrap content-center items-center py-1">
-      <View className="shrink" style={{ width: LABEL_WIDTH * fontScale }}>
+      <View
+        className="shrink justify-center"
+        style={{ width: LABEL_WIDTH * fontScale, minHeight: LABEL_HEIGHT * fontScale }}
+      >
         <Text className="font-medium">{label}</Text>
         {value === undefined && <Text variant="label">Not rated</Text>}
         {value !== undefined && axis === "heat" && (

@@ -12,6 +12,8 @@ import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { LogMenu } from "./log-menu";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 export function LogHeader({ log }: { log: LogDetail }) {
   const today = useToday();
   const summaryParts = [
@@ -36,7 +38,7 @@ export function LogHeader({ log }: { log: LogDetail }) {
           <Badge label={`Cook ${log.cookNumber}`} />
         )}
         <Text variant="secondary" maxFontSizeMultiplier={1.3} className="flex-1">
-          {summaryParts.join(" · ")}
+          {summaryParts.map((part) => part.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}
         </Text>
       </View>
     </>

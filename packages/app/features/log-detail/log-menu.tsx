@@ -13,6 +13,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { CookDateSheet } from "./cook-date-sheet";
+import { useNoteDraft } from "./result/note-draft";
 
 export function LogMenu({ log }: { log: LogDetail }) {
   const [overlay, setOverlay] = useState<"menu" | "date" | "delete" | null>(null);
@@ -23,7 +24,6 @@ export function LogMenu({ log }: { log: LogDetail }) {
     {
       icon: ChartPie,
       label: "Open blend",
-      description: `See version ${log.versionNumber}, which this cook used.`,
       onSelect: () =>
         router.navigate({
           pathname: "/blends/[blendId]",
@@ -52,6 +52,7 @@ export function LogMenu({ log }: { log: LogDetail }) {
 
 function DeleteLogDialog({ log, onCancel }: { log: LogDetail; onCancel: () => void }) {
   const deleteLog = useDeleteLog(log.id);
+  const { leaveScreen } = useNoteDraft();
   const contentText =
     log.photos.length > 0
       ? `ratings, note and ${formatCount(log.photos.length, "photo")}`
@@ -65,7 +66,7 @@ function DeleteLogDialog({ log, onCancel }: { log: LogDetail; onCancel: () => vo
           label: "Delete log",
           variant: "destructive",
           isLoading: deleteLog.isPending,
-          onPress: () => deleteLog.mutate(undefined, { onSuccess: goBack }),
+          onPress: () => deleteLog.mutate(undefined, { onSuccess: () => leaveScreen(goBack) }),
         },
       ]}
       onCancel={onCancel}

@@ -72,16 +72,18 @@ function StartedTimer({
       durationMs={timer.durationMs}
       caption={STATUS_CAPTIONS[status]}
     >
-      {status === "paused" && (
+      {status === "paused" ? (
         <TimerButton icon={RotateCcw} label="Reset timer" onPress={() => onChange(null)} />
+      ) : (
+        <Button
+          label="+1 min"
+          size="small"
+          accessibilityHint="Adds a minute to the timer"
+          variant="ghost"
+          className="rounded-full bg-card px-2.5"
+          onPress={() => updateTimer(addTimerMinute)}
+        />
       )}
-      <Button
-        label="+1"
-        aria-label="Add 1 minute"
-        variant="ghost"
-        className="min-w-[52px] rounded-full bg-card px-2"
-        onPress={() => updateTimer(addTimerMinute)}
-      />
       <TimerButton {...mainButtonProps} />
     </TimerLayout>
   );
@@ -123,5 +125,5 @@ function TimerLayout({
 }
 
 function TimerButton(props: ComponentProps<typeof IconButton>) {
-  return <IconButton className="h-[52px] w-[52px]" iconClassName="text-primary" {...props} />;
+  return <IconButton iconClassName="text-primary" {...props} />;
 }

@@ -1,9 +1,11 @@
 import type { TimerPermission } from "@dabba/app/data/step-timers/use-timer-notifications";
 import { useServices } from "@dabba/app/provider/services";
+import { Button } from "@dabba/ui/elements/button";
+import { Notice } from "@dabba/ui/elements/notice";
+import { useMutation } from "@tanstack/react-query";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import BellOff from "lucide-react-native/icons/bell-off";
-import { AppState } from "react-native";
-import { PermissionNotice } from "../permission-notice";
+import { AppState, View } from "react-native";
 
 const NOTICES = {
   notifications: {
@@ -34,12 +36,25 @@ interface TimerPermissionNoticeProps {
 
 export function TimerPermissionNotice({ permission, onReturn }: TimerPermissionNoticeProps) {
   const { notifications, systemSettings } = useServices();
+  const openSettings = useMutation({
+    meta: { errorMessage: "Couldn't open your phone's settings." },
+    async mutationFn() {
+      if (permission === "exactAlarm") await notifications.requestExactAlarmPermission();
+      else await systemSettings.open().then(waitForForeground);
+    },
+    onSuccess: onReturn,
+  });
 
-  async function openSettings() {
-    if (permission === "exactAlarm") await notifications.requestExactAlarmPermission();
-    else await systemSettings.open().then(waitForForeground);
-    onReturn();
-  }
-
-  return <PermissionNotice {...NOTICES[permission]} openSettings={openSettings} />;
+  return (
+    <View className="rounded-xl bg-muted">
+      <Notice {...NOTICES[permission]} tone="muted" className="items-start pb-0" />
+      <Button
+        label="Open settings"
+        variant="ghost"
+        size="small"
+        className="self-end"
+        onPress={() => openSettings.mutate()}
+      />
+    </View>
+  );
 }

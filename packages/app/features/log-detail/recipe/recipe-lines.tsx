@@ -117,5 +117,5 @@ function formatSaltCaption({ snapshot, adjustments }: CookLog): string {
     hasSaltBasis(recipe) && formatSaltBasis(recipe),
     formatSaltTeaspoons(recipe.saltGrams),
   ];
-  return parts.filter(Boolean).join("\n") || "No weights to calculate it from";
+  return parts.filter(Boolean).join(" · ") || "No weights to calculate it from";
 }

@@ -14,7 +14,7 @@ import { Pressable, View } from "react-native";
 
 interface RecipeRowProps extends RowText {
   lineKey: string;
-  /** Secondary text under the name. */
+  /** Secondary text under the line. */
   caption?: string;
   isSpice?: boolean;
   isOmitted: boolean;
@@ -31,12 +31,10 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
   const { isSpice, isOmitted, isChecked, onCheck, onEdit, onUndo } = props;
   const label = `${name} ${amountText}`.trim();
   const textClasses = [onCheck && "text-lg", (isChecked || isOmitted) && "text-muted-foreground"];
+  const indentClasses = [isSpice && "pl-6", onCheck && "pl-10"];
 
   const nameContent = (
-    <View className="flex-1">
-      <Text className={mergeClasses(textClasses, isOmitted && "line-through")}>{name}</Text>
-      {caption ? <Text variant="secondary">{caption}</Text> : null}
-    </View>
+    <Text className={mergeClasses("flex-1", textClasses, isOmitted && "line-through")}>{name}</Text>
   );
   const amountContent = (
     <>
@@ -61,7 +59,7 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
           </CheckboxRow>
           <Pressable
             role="button"
-            aria-label={`Change ${name}`}
+            aria-label={`Change ${label}`}
             onPress={() => onEdit(lineKey)}
             className="my-1.5 min-h-[44px] min-w-[44px] max-w-[45%] flex-row items-center justify-center gap-2 self-center rounded-lg bg-background px-3 active:opacity-60"
           >
@@ -84,22 +82,21 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
           {amountContent}
         </Pressable>
       )}
+      {caption ? (
+        <Text variant="secondary" className={mergeClasses("pb-3", indentClasses)}>
+          {caption}
+        </Text>
+      ) : null}
       {adjustmentId && plannedText ? (
-        <View
-          className={mergeClasses(
-            "flex-row items-center justify-between",
-            isSpice && "pl-6",
-            onCheck && "pl-10",
-          )}
-        >
-          <Badge label={plannedText} tone="warning" className="my-1 shrink rounded-lg" />
+        <View className={mergeClasses("flex-row items-start justify-between", indentClasses)}>
+          <Badge label={plannedText} tone="warning" className="mb-3 shrink rounded-lg" />
           <Button
             label="Undo"
             aria-label={`Undo change to ${name}`}
             icon={Undo2}
             variant="ghost"
             size="small"
-            className="pr-0"
+            className="items-start pt-px pr-0"
             onPress={() => onUndo(adjustmentId)}
           />
         </View>

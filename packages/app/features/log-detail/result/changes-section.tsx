@@ -1,19 +1,23 @@
 import { DiffCard } from "@dabba/app/components/diff-card";
-import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { useToday } from "@dabba/app/provider/today";
 import { formatShortDate } from "@dabba/domain/dates/format-date";
-import { diffCookLogs } from "@dabba/domain/diff/diff-cook-logs";
+import type { LogDiff } from "@dabba/domain/diff/log-change";
 import { Section } from "@dabba/ui/elements/section";
 
-export function ChangesSection({ log }: { log: LogDetail }) {
+interface ChangesSectionProps {
+  /** Null for a blend's first log. */
+  diff: LogDiff | null;
+  previousCookedAt: number | undefined;
+}
+
+export function ChangesSection({ diff, previousCookedAt }: ChangesSectionProps) {
   const today = useToday();
-  const { previousLog } = log;
   return (
     <Section
       title="Changes vs previous"
-      detail={previousLog ? formatShortDate(previousLog.cookedAt, today) : undefined}
+      detail={previousCookedAt === undefined ? undefined : formatShortDate(previousCookedAt, today)}
     >
-      <DiffCard diff={previousLog && diffCookLogs(previousLog, log)} />
+      <DiffCard diff={diff} />
     </Section>
   );
 }

@@ -20,6 +20,8 @@ interface NoteDraft {
   hasWriteFailed: boolean;
   changeText: (text: string) => void;
   saveDraft: () => void;
+  /** Discards any unsaved text, so that it cannot block `navigate`. */
+  leaveScreen: (navigate: () => void) => void;
 }
 
 const NoteDraftContext = createContext<NoteDraft | null>(null);
@@ -81,20 +83,23 @@ export function NoteDraftProvider({
     scheduleSave();
   }
 
-  function leaveScreen(repeatNavigation: () => void) {
+  function leaveScreen(navigate: () => void) {
     setDraft(null);
     setBlockedNavigation(null);
-    repeatNavigation();
+    disablePrevention();
+    navigate();
   }
 
-  usePreventRemove(isDirty, async ({ repeat }) => {
+  const disablePrevention = usePreventRemove(isDirty, async ({ repeat }) => {
     if (await saveDraft()) leaveScreen(repeat);
     else setBlockedNavigation({ repeat });
   });
 
   const hasWriteFailed = draft?.status === "failed";
   return (
-    <NoteDraftContext value={{ text, validationError, hasWriteFailed, changeText, saveDraft }}>
+    <NoteDraftContext
+      value={{ text, validationError, hasWriteFailed, changeText, saveDraft, leaveScreen }}
+    >
       {children}
       {blockedNavigation && (
         <ConfirmDialog

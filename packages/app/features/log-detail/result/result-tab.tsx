@@ -1,17 +1,26 @@
 import { GuideHint } from "@dabba/app/components/guide-hint";
 import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
+import { diffCookLogs } from "@dabba/domain/diff/diff-cook-logs";
 import { ScreenFormBody } from "@dabba/ui/elements/screen";
+import { View } from "react-native";
 import { PhotoSection } from "../photos/photo-section";
 import { ChangesSection } from "./changes-section";
 import { ComparisonCard } from "./comparison-card";
 import { NoteSection } from "./note-section";
 import { RatingSection } from "./rating-section";
+import { useScrollAnchor } from "./use-scroll-anchor";
 
 export function ResultTab({ log }: { log: LogDetail }) {
+  const diff = log.previousLog && diffCookLogs(log.previousLog, log);
+  // A rating can add a change row, which would push the next axis from under the cook's thumb.
+  const { scrollRef, handleScroll, handleListLayout } = useScrollAnchor(diff?.changes.length ?? 0);
+
   return (
-    <ScreenFormBody>
+    <ScreenFormBody ref={scrollRef} onScroll={handleScroll}>
       <GuideHint step={log.status === "cooking" ? "rate" : "improve"} />
-      <ChangesSection log={log} />
+      <View onLayout={handleListLayout}>
+        <ChangesSection diff={diff} previousCookedAt={log.previousLog?.cookedAt} />
+      </View>
       <RatingSection
         logId={log.id}
         ratings={log.ratings}
