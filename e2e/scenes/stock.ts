@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     dataSet: "empty",
     path,
     options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("heading", { name: "Spice stock" }).waitFor(),
+    open: (page) => page.getByRole("progressbar", { name: "Loading" }).last().waitFor(),
   },
   {
     name: "error",

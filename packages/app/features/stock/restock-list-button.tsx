@@ -19,7 +19,7 @@ export function RestockListButton({ stock }: { stock: SpiceStock[] }) {
       icon={Share}
       variant="ghost"
       size="small"
-      className="gap-1.5 px-0"
+      className="-my-2 gap-1.5 px-0"
       onPress={() => shareList.mutate()}
     />
   );

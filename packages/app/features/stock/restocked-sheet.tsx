@@ -1,8 +1,8 @@
 import { useUpdateStockItem } from "@dabba/app/data/stock/queries";
 import { useToday } from "@dabba/app/provider/today";
-import { toCalendarDate } from "@dabba/domain/dates/calendar-date";
+import { fromCalendarDate, toCalendarDate } from "@dabba/domain/dates/calendar-date";
+import { formatShortDate } from "@dabba/domain/dates/format-date";
 import type { SpiceStock } from "@dabba/domain/model/stock";
-import { formatOpenedDate } from "@dabba/domain/stock/format-opened-date";
 import { type MenuItem, MenuSheet } from "@dabba/ui/elements/menu-sheet";
 import Calendar from "lucide-react-native/icons/calendar";
 import Package from "lucide-react-native/icons/package";
@@ -18,21 +18,18 @@ export function RestockedSheet({ item, onClose }: { item: SpiceStock; onClose: (
     {
       icon: PackageOpen,
       label: "Opened today",
-      description: "Its age counts from today",
       onSelect: () => updateStockItem.mutate({ id, openedOn: toCalendarDate(today) }),
     },
     {
       icon: Package,
       label: "Not opened yet",
-      description: "Add the date when you open it",
       onSelect: () => updateStockItem.mutate({ id, openedOn: null }),
     },
   ];
   if (openedOn !== null) {
     menuItems.push({
       icon: Calendar,
-      label: "Keep the date",
-      description: formatOpenedDate(openedOn, today),
+      label: `Keep ${formatShortDate(fromCalendarDate(openedOn), today)}`,
       onSelect: onClose,
     });
   }

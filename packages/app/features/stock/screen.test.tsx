@@ -75,7 +75,7 @@ describe("in-stock switch", () => {
   test.each([
     ["Opened today", "2027-01-10"],
     ["Not opened yet", null],
-    ["Keep the date", "2026-06-24"],
+    ["Keep 24 Jun 2026", "2026-06-24"],
   ])("restocking with %s stores openedOn %s", async (choice, openedOn) => {
     const { database } = await openStock([{ ...AGED_TURMERIC, inStock: false }]);
 
