@@ -25,4 +25,13 @@ export const scenes: Scene[] = [
     }),
   ),
   { name: "replay", dataSet: "empty", path: "/guide", open: (page) => showCard(page, 0) },
+  {
+    name: "hint",
+    dataSet: "fresh-install",
+    async open(page) {
+      await showCard(page, CARD_TITLES.length - 1);
+      await page.getByRole("button", { name: "Start" }).click();
+      await page.getByText(/^Tip 1 of 4/).waitFor();
+    },
+  },
 ];
