@@ -4,7 +4,7 @@ export const scenes: Scene[] = [
   {
     name: "filled",
     dataSet: "sample",
-    open: (page) => page.getByRole("button", { name: "Cooking now: Tadka dal" }).waitFor(),
+    open: (page) => page.getByRole("button", { name: "Cooking now" }).waitFor(),
   },
   { name: "empty", dataSet: "empty", open: (page) => page.getByText("No blends yet").waitFor() },
   {

@@ -32,14 +32,25 @@ function describeShares(shares: SpiceShare[]): string {
 interface SpiceChartProps {
   spices: readonly SpiceLine[];
   size: number;
+  /** Omits the text equivalent, which would otherwise lead the label of an enclosing card. */
+  isDecorative?: boolean;
 }
 
 /** A ring of the spices' shares, or an empty ring if no spice has a gram equivalent. */
-export const SpiceChart = memo(function SpiceChart({ spices, size }: SpiceChartProps) {
+export const SpiceChart = memo(function SpiceChart({
+  spices,
+  size,
+  isDecorative,
+}: SpiceChartProps) {
   const colors = useThemeColors();
   const { shares } = calculateSpiceShares(spices);
   return (
-    <View accessible role="img" aria-label={describeShares(shares)}>
+    <View
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
+      role="img"
+      aria-label={isDecorative ? undefined : describeShares(shares)}
+    >
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
         {shares.length === 0 && (
           <Circle

@@ -3,8 +3,8 @@ import { useCookingLogs } from "@dabba/app/data/logs/queries";
 import { formatCookStart } from "@dabba/domain/dates/format-cook-date";
 import { Button, type ButtonVariant } from "@dabba/ui/elements/button";
 import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
+import type { IconComponent } from "@dabba/ui/icons/icon";
 import { router } from "expo-router";
-import CookingPot from "lucide-react-native/icons/cooking-pot";
 import { useState } from "react";
 import { useLimitHandler } from "./use-limit-handler";
 
@@ -13,6 +13,7 @@ interface CookButtonProps {
   blendId: string;
   versionId: string;
   servings: number;
+  icon?: IconComponent;
   variant?: ButtonVariant;
   className?: string;
 }
@@ -43,7 +44,7 @@ export function CookButton({ blendId, versionId, servings, ...buttonProps }: Coo
 
   return (
     <>
-      <Button icon={CookingPot} onPress={requestCook} {...buttonProps} />
+      <Button onPress={requestCook} {...buttonProps} />
       {isPromptOpen && cookingLog && (
         <ConfirmDialog
           title="Still cooking this?"

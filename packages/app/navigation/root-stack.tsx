@@ -32,7 +32,11 @@ export function RootStack() {
           options={{ presentation: "transparentModal", animation: "none" }}
         />
         <Stack.Screen name="editor" options={{ animation: "slide_from_bottom" }} />
-        <Stack.Screen name="pro" options={{ animation: "slide_from_bottom" }} />
+        {/* Pro can open above Pre-cook Check, and only a modal screen can cover a modal one. */}
+        <Stack.Screen
+          name="pro"
+          options={{ presentation: "fullScreenModal", animation: "slide_from_bottom" }}
+        />
         <Stack.Screen name="share-card" options={{ animation: "slide_from_bottom" }} />
       </Stack>
     </ThemeProvider>

@@ -7,9 +7,14 @@ export function formatFullDate(timestamp: number): string {
   return format(timestamp, "d MMM yyyy");
 }
 
+/** "8 Jan". */
+export function formatDayAndMonth(timestamp: number): string {
+  return format(timestamp, "d MMM");
+}
+
 /** "8 Jan", with the year if it differs from the year of `now`. */
 export function formatShortDate(timestamp: number, now: number): string {
-  return isSameYear(timestamp, now) ? format(timestamp, "d MMM") : formatFullDate(timestamp);
+  return isSameYear(timestamp, now) ? formatDayAndMonth(timestamp) : formatFullDate(timestamp);
 }
 
 /** "Fri 8 Jan", with the year if it differs from the year of `now`. */

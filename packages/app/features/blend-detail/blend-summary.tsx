@@ -11,11 +11,17 @@ import { memo } from "react";
 import { View } from "react-native";
 import { VersionPicker } from "./version-picker";
 
+const LONG_NAME_LENGTH = 36;
+
 export const BlendSummary = memo(function BlendSummary({ blend }: { blend: BlendDetail }) {
   const totalMinutes = calculateTotalMinutes(blend.version.recipe.steps);
   return (
     <View className="-mb-1 gap-1 px-1">
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant="title"
+        className={blend.name.length > LONG_NAME_LENGTH ? "text-2xl tracking-tight" : undefined}
+      >
         {blend.name}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-3.5">

@@ -22,7 +22,6 @@ export const HistoryLink = memo(function HistoryLink({ blend }: { blend: BlendDe
   const description = describeHistory(blend, useToday());
   return (
     <PressableCard
-      aria-label={`Progress, ${description}`}
       onPress={() => router.navigate(`/blends/${blend.id}/history`)}
       className="mt-3 flex-row items-center gap-3"
     >

@@ -9,7 +9,9 @@ import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { Screen, ScreenBody, ScreenFooter } from "@dabba/ui/elements/screen";
 import { Stepper } from "@dabba/ui/elements/stepper";
+import CookingPot from "lucide-react-native/icons/cooking-pot";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { BlendHeader } from "./blend-header";
 import { BlendSummary } from "./blend-summary";
 import { HistoryLink } from "./history-link";
@@ -18,6 +20,9 @@ import { ProportionsCard } from "./proportions-card";
 import { SaltCard } from "./salt-card";
 import { BlendDetailSkeleton } from "./skeleton";
 import { SpiceSection } from "./spice-section";
+
+/** At the default text size. Below it, the icon would wrap the label of the cook button. */
+const MIN_WIDTH_FOR_BUTTON_ICON = 360;
 
 export function BlendDetailScreen({ blendId, versionId }: { blendId: string; versionId?: string }) {
   return (
@@ -39,6 +44,7 @@ function BlendContent({ blend }: { blend: BlendDetail }) {
   const [selectedServings, setSelectedServings] = useState<number | null>(null);
   const servings = selectedServings ?? recipe.baseServings;
   const scaledRecipe = scaleRecipe(recipe, servings);
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <>
@@ -64,10 +70,11 @@ function BlendContent({ blend }: { blend: BlendDetail }) {
         />
         <CookButton
           label="Cook with this"
+          icon={width >= MIN_WIDTH_FOR_BUTTON_ICON * fontScale ? CookingPot : undefined}
           blendId={blend.id}
           versionId={blend.version.id}
           servings={servings}
-          className="flex-1 px-3"
+          className="flex-1 px-1"
         />
       </ScreenFooter>
     </>

@@ -17,16 +17,14 @@ import { memo } from "react";
 import { View } from "react-native";
 
 export const BlendCard = memo(function BlendCard({ blend }: { blend: BlendListItem }) {
-  const lastCookedText = formatLastCooked(blend.lastCookedAt, useToday());
-  const logCountText = formatCountOrNone(blend.logCount, "log");
+  const today = useToday();
   return (
     <PressableCard
-      aria-label={`${blend.name}, version ${blend.latestVersionNumber}, ${lastCookedText}, ${logCountText}`}
       onPress={() => router.navigate(`/blends/${blend.id}`)}
       className="mx-4 mb-3 gap-3.5"
     >
       <View className="flex-row items-center gap-3.5">
-        <SpiceChart spices={blend.spices} size={64} />
+        <SpiceChart spices={blend.spices} size={64} isDecorative />
         <View className="flex-1 gap-1.5">
           <Text variant="cardTitle" numberOfLines={3}>
             {blend.name}
@@ -42,8 +40,8 @@ export const BlendCard = memo(function BlendCard({ blend }: { blend: BlendListIt
         <Icon as={ChevronRight} className="text-input" />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1 border-border border-t pt-3">
-        <Metadata icon={Calendar} text={lastCookedText} />
-        <Metadata icon={NotebookPen} text={logCountText} />
+        <Metadata icon={Calendar} text={formatLastCooked(blend.lastCookedAt, today)} />
+        <Metadata icon={NotebookPen} text={formatCountOrNone(blend.logCount, "log")} />
       </View>
     </PressableCard>
   );

@@ -18,7 +18,6 @@ export function CookingBanners() {
   return cookingLogs.slice(0, MAX_BANNER_COUNT).map((log) => (
     <PressableCard
       key={log.id}
-      aria-label={`Cooking now: ${log.blendName}`}
       onPress={() => router.navigate(`/logs/${log.id}`)}
       className="mx-4 mb-3 flex-row items-center gap-3 bg-primary py-3.5"
     >

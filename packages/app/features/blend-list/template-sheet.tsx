@@ -18,12 +18,10 @@ export function TemplateSheet({ onClose }: { onClose: () => void }) {
         {BLEND_TEMPLATES.map(({ id, description, recipe }) => (
           <PressableCard
             key={id}
-            aria-label={recipe.name}
-            accessibilityHint={description}
             onPress={() => openTemplate(id)}
             className="flex-row items-center gap-3.5"
           >
-            <SpiceChart spices={recipe.spices} size={56} />
+            <SpiceChart spices={recipe.spices} size={56} isDecorative />
             <View className="flex-1 gap-0.5">
               <Text variant="cardTitle">{recipe.name}</Text>
               <Text variant="secondary">{description}</Text>

@@ -3,7 +3,7 @@ import { StoredPhoto } from "@dabba/app/components/stored-photo";
 import type { LogListItem } from "@dabba/app/data/logs/list-repository";
 import { useToday } from "@dabba/app/provider/today";
 import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
-import { formatRelativeDate } from "@dabba/domain/dates/format-date";
+import { formatDayAndMonth, formatRelativeDate } from "@dabba/domain/dates/format-date";
 import { formatChangeSummary } from "@dabba/domain/diff/format-change";
 import { COMPARISON_LABELS } from "@dabba/domain/labels";
 import { Badge } from "@dabba/ui/elements/badge";
@@ -25,14 +25,10 @@ function listBadges({ status, isBest, comparisonResult: result }: LogListItem) {
 }
 
 export const LogCard = memo(function LogCard({ log }: { log: LogListItem }) {
-  const dateText = formatRelativeDate(log.cookedAt, useToday());
-  const summary = formatChangeSummary(log.changes);
-  const badges = listBadges(log);
-  const labelParts = [log.blendName, dateText, ...badges.map((badge) => badge.label), summary];
-
+  // The month heading above the card has the year.
+  const dateText = formatRelativeDate(log.cookedAt, useToday(), formatDayAndMonth);
   return (
     <PressableCard
-      aria-label={labelParts.join(", ")}
       onPress={() => router.navigate(`/logs/${log.id}`)}
       className="mx-4 mb-3 flex-row items-center gap-3 p-3"
     >
@@ -45,12 +41,12 @@ export const LogCard = memo(function LogCard({ log }: { log: LogListItem }) {
           <Text variant="secondary">
             {dateText} · v{log.versionNumber}
           </Text>
-          {badges.map((badge) => (
+          {listBadges(log).map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
         <Text numberOfLines={2} className="text-sm">
-          {summary}
+          {formatChangeSummary(log.changes)}
         </Text>
       </View>
     </PressableCard>
@@ -62,7 +58,7 @@ function LogThumbnail({ log: { photos, snapshot, adjustments } }: { log: LogList
   if (photo) return <StoredPhoto path={photo.path} className="h-[76px] w-[76px] rounded-lg" />;
   return (
     <View className="h-[76px] w-[76px] items-center justify-center rounded-lg bg-muted">
-      <SpiceChart spices={applyAdjustments(snapshot, adjustments).spices} size={54} />
+      <SpiceChart spices={applyAdjustments(snapshot, adjustments).spices} size={54} isDecorative />
     </View>
   );
 }
