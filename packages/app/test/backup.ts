@@ -6,12 +6,7 @@ import { createFakeBackupFiles } from "@dabba/dev/fakes/backup-files";
 import { createFakePhotoStorage } from "@dabba/dev/fakes/photo-storage";
 import { insertNotebook } from "@dabba/dev/sample-data/insert-notebook";
 import { buildSampleNotebook } from "@dabba/dev/sample-data/sample-notebook";
-import {
-  Uint8ArrayReader,
-  Uint8ArrayWriter,
-  ZipReader,
-  ZipWriter,
-} from "@zip.js/zip.js/index-native.cjs";
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from "@zip.js/zip.js";
 import { createTestDatabase, dumpTables } from "./database";
 import { createFaultySqlite } from "./faulty-sqlite";
 

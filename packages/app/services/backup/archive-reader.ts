@@ -1,12 +1,7 @@
 import type { BackupFileReader } from "@dabba/app/services/backup-files";
 import { BackupError, type BackupProblem } from "@dabba/domain/backup/backup-error";
 import type { ProgressCallback } from "@dabba/domain/backup/batches";
-import {
-  type FileEntry,
-  Reader,
-  Uint8ArrayWriter,
-  ZipReader,
-} from "@zip.js/zip.js/index-native.cjs";
+import { type FileEntry, Reader, Uint8ArrayWriter, ZipReader } from "@zip.js/zip.js";
 import { CODEC_OPTIONS, MAX_BACKUP_PHOTO_COUNT } from "./archive-format";
 
 /** The first bytes of a zip file. Its directory comes last, so a truncated file has only these. */
@@ -48,7 +43,12 @@ export async function readEntries(file: BackupFileReader): Promise<ArchiveEntrie
 }
 
 /** Rejects with `BackupError` unless the content has the entry's declared size and checksum. */
-export function readEntry(entry: FileEntry, onProgress?: ProgressCallback): Promise<Uint8Array> {
+export async function readEntry(
+  entry: FileEntry,
+  onProgress?: ProgressCallback,
+): Promise<Uint8Array> {
+  // zip.js stops inflating at the declared size, but treats a size of 0 as no limit.
+  if (entry.uncompressedSize === 0) return new Uint8Array();
   return entry
     .getData(new Uint8ArrayWriter(), {
       checkSignature: true,

@@ -11,7 +11,7 @@ import {
 } from "@dabba/domain/backup/document";
 import { parseDocument } from "@dabba/domain/backup/parse-document";
 import { toCalendarDate } from "@dabba/domain/dates/calendar-date";
-import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js/index-native.cjs";
+import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js";
 import {
   CODEC_OPTIONS,
   DOCUMENT_ENTRY_NAME,
