@@ -7,6 +7,7 @@ import Check from "lucide-react-native/icons/check";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Share from "lucide-react-native/icons/share";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
 import { ContentsCard } from "./contents-card";
 import { describeProblem } from "./describe-problem";
 import { TaskPage } from "./task-page";
@@ -23,10 +24,16 @@ export function BackupResult({ backup, onShare }: { backup: CreatedBackup; onSha
           : "It is safe once it is off this phone: in your cloud drive, in an email or on a computer."
       }
       actions={
-        <>
-          <Button label="Share again" icon={Share} variant="secondary" onPress={onShare} />
-          <Button label="Done" onPress={goBack} />
-        </>
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label="Share again"
+            icon={Share}
+            variant="secondary"
+            className="grow"
+            onPress={onShare}
+          />
+          <Button label="Done" className="grow" onPress={goBack} />
+        </View>
       }
     >
       {omittedPhotoCount > 0 && (

@@ -1,3 +1,4 @@
+import { goBack } from "@dabba/app/navigation/go-back";
 import type { OpenedBackup } from "@dabba/app/services/backup/open-backup";
 import { countRecords, hasRecords } from "@dabba/domain/backup/document";
 import { formatFullDate } from "@dabba/domain/dates/format-date";
@@ -21,17 +22,19 @@ export function RestorePreview({ backup, onRestore, onChooseFile }: RestorePrevi
       title={`Backup from ${formatFullDate(document.createdAt)}`}
       message={
         hasNewRecords
-          ? "Only what is new to this phone will be added."
+          ? "Only what is new will be added."
           : "Everything in it is already in your notebook."
       }
       actions={
-        <>
-          <Button label="Choose another file" variant="secondary" onPress={onChooseFile} />
-          {hasNewRecords && <Button label="Add to my notebook" onPress={onRestore} />}
-        </>
+        hasNewRecords ? (
+          <Button label="Add to my notebook" onPress={onRestore} />
+        ) : (
+          <Button label="Done" onPress={goBack} />
+        )
       }
     >
       <ContentsCard title="In this backup" counts={countRecords(document)} newCounts={newCounts} />
+      <Button label="Choose another file" variant="ghost" onPress={onChooseFile} />
     </TaskPage>
   );
 }
