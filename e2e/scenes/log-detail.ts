@@ -17,6 +17,11 @@ function createOpener(text: string, ...buttonNames: string[]): Scene["open"] {
   };
 }
 
+async function openRecipe(page: Page, visibleText: string) {
+  await page.getByRole("tab", { name: "Recipe" }).click();
+  await page.getByText(visibleText).last().scrollIntoViewIfNeeded();
+}
+
 export const scenes: Scene[] = [
   { name: "result", ...FINISHED_LOG, open: createOpener("How did it taste?") },
   {
@@ -37,10 +42,13 @@ export const scenes: Scene[] = [
     name: "recipe-adjusted",
     dataSet: "sample",
     path: "/logs/chicken-curry-log-3",
-    async open(page) {
-      await page.getByRole("tab", { name: "Recipe" }).click();
-      await page.getByText("Add a spice").waitFor();
-    },
+    open: (page) => openRecipe(page, "Add a spice"),
+  },
+  {
+    name: "recipe-long",
+    dataSet: "edge-cases",
+    path: "/logs/long-log-6",
+    open: (page) => openRecipe(page, "Stone-ground roasted"),
   },
   {
     name: "cooking",

@@ -38,7 +38,13 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
   );
   const amountContent = (
     <>
-      <Text className={mergeClasses("shrink text-right font-semibold", textClasses)}>
+      <Text
+        className={mergeClasses(
+          "shrink text-right font-semibold",
+          !onCheck && "max-w-[35%]",
+          textClasses,
+        )}
+      >
         {amountText}
       </Text>
       <Icon as={Pencil} size={15} className="text-primary" />
