@@ -10,30 +10,28 @@ import { screen } from "@testing-library/react-native";
 
 const AUTOSAVE_TIMEOUT_MS = 3000;
 
-let app;
-let blend;
-
-beforeEach(async () => {
-  app = await createTestApp();
-  blend = await seedBlend(app.database);
-});
-
-async function openEditor() {
-  await app.launch(`/blends/${blend.blendId}`);
-  await pressButton("Edit");
-}
-
-function readBlend() {
-  return findBlend(app.database, blend.blendId);
-}
-
-async function readSettledDraft() {
-  await advanceTime(AUTOSAVE_TIMEOUT_MS);
-  return findDraft(app.database, blend.blendId);
+async function createEditorApp() {
+  const app = await createTestApp();
+  const blend = await seedBlend(app.database);
+  return {
+    ...app,
+    blend,
+    editorUrl: `/editor?blendId=${blend.blendId}&versionId=${blend.versionId}`,
+    readBlend: () => findBlend(app.database, blend.blendId),
+    async openEditor() {
+      await app.launch(`/blends/${blend.blendId}`);
+      await pressButton("Edit");
+    },
+    async readSettledDraft() {
+      await advanceTime(AUTOSAVE_TIMEOUT_MS);
+      return findDraft(app.database, blend.blendId);
+    },
+  };
 }
 
 describe("saving", () => {
   test("shows the error of each invalid field", async () => {
+    const app = await createEditorApp();
     await app.launch("/editor");
     await fillField("Salt", "8");
 
@@ -45,6 +43,7 @@ describe("saving", () => {
   });
 
   test("clears the list error when a spice is added", async () => {
+    const app = await createEditorApp();
     await app.launch("/editor");
     await pressButton("Save");
 
@@ -54,28 +53,31 @@ describe("saving", () => {
   });
 
   test("overwrites a version that has no logs", async () => {
-    await openEditor();
+    const app = await createEditorApp();
+    await app.openEditor();
     await changeAmount("Cumin 1 tsp", "1/3");
 
     await pressButton("Save");
 
     expect(await screen.findByRole("group", { name: "Cumin ⅓ tsp" })).toBeOnTheScreen();
-    expect((await readBlend()).versions).toHaveLength(1);
+    expect((await app.readBlend()).versions).toHaveLength(1);
   });
 
   test("creates no version for a new name alone", async () => {
-    await seedCookLog(app.database, blend);
-    await openEditor();
+    const app = await createEditorApp();
+    await seedCookLog(app.database, app.blend);
+    await app.openEditor();
     await screen.findByText("You have cooked version 1, so changes are saved as version 2.");
     await fillField("Name", "Sunday curry");
 
     await pressButton("Save");
 
-    expect(await readBlend()).toMatchObject({ name: "Sunday curry", nextVersionNumber: 2 });
+    expect(await app.readBlend()).toMatchObject({ name: "Sunday curry", nextVersionNumber: 2 });
   });
 
   test("keeps the input after a failed write, and saves it on the next try", async () => {
-    await openEditor();
+    const app = await createEditorApp();
+    await app.openEditor();
     await fillField("Name", "Sunday curry");
     app.sqlite.failStatements();
 
@@ -91,9 +93,10 @@ describe("saving", () => {
   });
 
   test("saves the fourth version after Pro is bought", async () => {
-    await seedVersion(app.database, blend);
-    await seedCookLog(app.database, await seedVersion(app.database, blend));
-    await openEditor();
+    const app = await createEditorApp();
+    await seedVersion(app.database, app.blend);
+    await seedCookLog(app.database, await seedVersion(app.database, app.blend));
+    await app.openEditor();
     await changeAmount("Cumin 1 tsp", "2");
     await pressButton("Save as version 4");
 
@@ -103,6 +106,7 @@ describe("saving", () => {
   });
 
   test("saves a template as a new blend", async () => {
+    const app = await createEditorApp();
     await app.launch("/editor?templateId=tadka-dal");
 
     await pressButton("Save");
@@ -111,7 +115,8 @@ describe("saving", () => {
   });
 
   test("opens a saved duplicate above its source", async () => {
-    await app.launch(`/blends/${blend.blendId}`);
+    const app = await createEditorApp();
+    await app.launch(`/blends/${app.blend.blendId}`);
     await pressButton("More actions");
     await pressButton(/^Duplicate/);
 
@@ -125,6 +130,7 @@ describe("saving", () => {
   test.each(["blendId", "logId", "templateId", "sourceVersionId"])(
     "shows the not-found state for an unknown %s",
     async (paramName) => {
+      const app = await createEditorApp();
       await app.launch(`/editor?${paramName}=unknown`);
 
       expect(await screen.findByText(/^Couldn't find this/)).toBeOnTheScreen();
@@ -133,17 +139,21 @@ describe("saving", () => {
 });
 
 describe("drafts", () => {
-  beforeEach(async () => {
-    await openEditor();
+  async function renameBlend() {
+    const app = await createEditorApp();
+    await app.openEditor();
     await fillField("Name", "Sunday curry");
-  });
+    return app;
+  }
 
   test("stores a draft while the editor is open", async () => {
-    expect(await readSettledDraft()).toMatchObject({ formValues: { name: "Sunday curry" } });
+    const app = await renameBlend();
+    expect(await app.readSettledDraft()).toMatchObject({ formValues: { name: "Sunday curry" } });
   });
 
   test("resumes the draft after a relaunch", async () => {
-    await app.relaunch(`/editor?blendId=${blend.blendId}`);
+    const app = await renameBlend();
+    await app.relaunch(app.editorUrl);
     await advanceTime(AUTOSAVE_TIMEOUT_MS);
 
     await pressButton("Resume");
@@ -152,25 +162,28 @@ describe("drafts", () => {
   });
 
   test("deletes a draft that is not resumed", async () => {
-    await app.relaunch(`/editor?blendId=${blend.blendId}`);
+    const app = await renameBlend();
+    await app.relaunch(app.editorUrl);
 
     await pressButton("Discard");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Weeknight curry");
-    expect(await readSettledDraft()).toBeNull();
+    expect(await app.readSettledDraft()).toBeNull();
   });
 
   test("keeps the draft when the question to resume is cancelled", async () => {
+    const app = await renameBlend();
     await pressButton("Close");
     await pressButton("Keep as draft");
     await pressButton("Edit");
 
     await pressButton("Cancel");
 
-    expect(await readSettledDraft()).toMatchObject({ formValues: { name: "Sunday curry" } });
+    expect(await app.readSettledDraft()).toMatchObject({ formValues: { name: "Sunday curry" } });
   });
 
   test("stays in the editor when leaving is cancelled", async () => {
+    await renameBlend();
     await pressButton("Close");
 
     await pressButton("Keep editing");
@@ -179,59 +192,61 @@ describe("drafts", () => {
   });
 
   test("leaves without a question or a draft once every change is undone", async () => {
+    const app = await renameBlend();
     await advanceTime(AUTOSAVE_TIMEOUT_MS);
     await fillField("Name", "Weeknight curry");
 
     await pressButton("Close");
 
     expect(await findButton("Cook with this")).toBeOnTheScreen();
-    expect(await readSettledDraft()).toBeNull();
+    expect(await app.readSettledDraft()).toBeNull();
   });
 
   test("drops a pending autosave on Save", async () => {
+    const app = await renameBlend();
     await pressButton("Save");
 
-    expect(await readSettledDraft()).toBeNull();
+    expect(await app.readSettledDraft()).toBeNull();
   });
 
   test("drops a pending autosave on Discard", async () => {
+    const app = await renameBlend();
     await pressButton("Close");
     await pressButton("Discard");
 
-    expect(await readSettledDraft()).toBeNull();
+    expect(await app.readSettledDraft()).toBeNull();
     expect(await findButton("Cook with this")).toBeOnTheScreen();
   });
 });
 
 describe("a draft of another version", () => {
-  let secondVersion;
-
-  beforeEach(async () => {
-    secondVersion = await seedVersion(app.database, blend);
-    await openEditor();
+  async function editSecondVersion() {
+    const app = await createEditorApp();
+    const { versionId } = await seedVersion(app.database, app.blend);
+    await app.openEditor();
     await changeAmount("Cumin 1 tsp", "2");
-  });
-
-  async function resumeFromFirstVersion() {
-    await app.relaunch(`/editor?blendId=${blend.blendId}&versionId=${blend.versionId}`);
-    await pressButton("Resume");
+    return { app, versionId };
   }
 
   test("is saved to its own version", async () => {
-    await resumeFromFirstVersion();
+    const { app } = await editSecondVersion();
+    await app.relaunch(app.editorUrl);
 
+    await pressButton("Resume");
     await pressButton("Save");
 
-    expect((await readBlend()).version).toMatchObject({
+    expect((await app.readBlend()).version).toMatchObject({
       number: 2,
       recipe: { spices: [{ amount: "2" }] },
     });
   });
 
   test("becomes a new version if its own was deleted", async () => {
-    await deleteVersion(app.database, secondVersion.versionId);
+    const { app, versionId } = await editSecondVersion();
+    await deleteVersion(app.database, versionId);
+    await app.relaunch(app.editorUrl);
 
-    await resumeFromFirstVersion();
+    await pressButton("Resume");
 
     expect(await findButton("Save as version 2")).toBeOnTheScreen();
   });
@@ -241,17 +256,18 @@ describe("improving from a log", () => {
   const cuminAdjustment = { target: "spice", lineIndex: 0, line: buildSpiceLine({ amount: "3" }) };
 
   async function improveLog(...adjustments) {
-    const logId = await seedCookLog(app.database, blend, { servings: 4, adjustments });
+    const app = await createEditorApp();
+    const logId = await seedCookLog(app.database, app.blend, { servings: 4, adjustments });
     await app.launch(`/editor?logId=${logId}`);
-    return logId;
+    return { app, logId };
   }
 
   test("stores an unchanged version with its parent log", async () => {
-    const logId = await improveLog();
+    const { app, logId } = await improveLog();
 
     await pressButton("Save as version 2");
 
-    expect((await readBlend()).version).toMatchObject({ number: 2, parentLogId: logId });
+    expect((await app.readBlend()).version).toMatchObject({ number: 2, parentLogId: logId });
   });
 
   test("converts applied adjustments to the base servings", async () => {

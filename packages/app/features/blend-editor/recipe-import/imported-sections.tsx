@@ -82,13 +82,13 @@ function ImportedRows<Line>({ rows, view, onSelect }: ImportedRowsProps<Line>) {
   return (
     <SeparatedRows>
       {rows.map(({ line, ...selection }, index) => {
+        const label = view.getLabel(line, index);
         const sourceDescription = describeSource(selection.entry);
         return (
           <Pressable
             key={index}
             role="button"
-            aria-label={view.getLabel(line, index)}
-            accessibilityHint={sourceDescription}
+            aria-label={sourceDescription ? `${label}, ${sourceDescription}` : label}
             onPress={() => onSelect(selection)}
             className="min-h-[48px] justify-center gap-0.5 py-2.5 active:opacity-60"
           >

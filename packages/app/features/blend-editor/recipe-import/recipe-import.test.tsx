@@ -1,5 +1,5 @@
 import { findButton } from "@dabba/mobile/test/editor-interactions";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { act, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
@@ -66,7 +66,7 @@ test("changes a flagged ingredient into a spice", async () => {
   await pressControl("tab", "Spice");
   await pressButton("Done");
 
-  expect(await findButton("Marathi moggu 2 piece")).toBeOnTheScreen();
+  expect(await findButton(/^Marathi moggu 2 piece/)).toBeOnTheScreen();
 });
 
 test("asks before leaving out a flagged line", async () => {
