@@ -2,8 +2,7 @@ import type { Page } from "@playwright/test";
 import type { Scene } from "../support/scene";
 
 const getPath = (blendId: string) => `/blends/${blendId}/history`;
-const getLatestVersionRow = (page: Page) =>
-  page.getByRole("button", { name: /^Version \d+,/ }).first();
+const getLatestVersionRow = (page: Page) => page.getByRole("button", { name: /^v\d+,/ }).first();
 const waitForVersions = (page: Page) => getLatestVersionRow(page).waitFor();
 
 export const scenes: Scene[] = [

@@ -22,12 +22,12 @@ interface CookPickerButtonProps {
 }
 
 export function CookPickerButton({ label, side, cook, onPress }: CookPickerButtonProps) {
-  const dateText = formatShortDate(cook.cookedAt, useToday());
+  const detailText = `${formatShortDate(cook.cookedAt, useToday())} · v${cook.versionNumber}`;
   const { surface, content } = SIDE_CLASSES[side];
   return (
     <Pressable
       role="button"
-      aria-label={`${label} cook ${cook.cookNumber}, ${dateText}, version ${cook.versionNumber}`}
+      aria-label={`${label} cook ${cook.cookNumber}, ${detailText}`}
       onPress={onPress}
       className={mergeClasses(
         "min-h-[44px] flex-1 items-center justify-center rounded-xl border px-1.5 py-1.5 active:opacity-60",
@@ -40,9 +40,7 @@ export function CookPickerButton({ label, side, cook, onPress }: CookPickerButto
         </Text>
         <Icon as={ChevronDown} size={14} className={content} />
       </View>
-      <Text className={mergeClasses("text-center text-xs", content)}>
-        {`${dateText} · v${cook.versionNumber}`}
-      </Text>
+      <Text className={mergeClasses("text-center text-xs", content)}>{detailText}</Text>
     </Pressable>
   );
 }

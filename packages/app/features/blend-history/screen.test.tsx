@@ -116,7 +116,7 @@ describe("versions", () => {
     });
     await openHistory();
 
-    await pressButton("Version 2, Cumin +1 tsp and 1 more, No cooks");
+    await pressButton("v2, Cumin +1 tsp and 1 more, No cooks");
 
     expect(await screen.findByText("Salt 3.0 → 6.0 g")).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe("versions", () => {
   test("opens a version in the blend detail", async () => {
     await openThreeCooks();
 
-    await pressButton("Version 1, Where it started, 2 cooks");
+    await pressButton("v1, Where it started, 2 cooks");
     await pressButton("Open this version");
 
     expect(await screen.findByLabelText("Cumin 1 tsp")).toBeOnTheScreen();

@@ -35,7 +35,7 @@ export const VersionRow = memo(function VersionRow({ blendId, version }: Version
     <>
       <Pressable
         role="button"
-        aria-label={`Version ${version.number}, ${summary}, ${countText}`}
+        aria-label={`v${version.number}, ${summary}, ${countText}`}
         onPress={() => setIsSheetOpen(true)}
         className="min-h-[48px] flex-row items-center gap-2 py-2.5 active:opacity-60"
       >
