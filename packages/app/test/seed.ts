@@ -98,9 +98,7 @@ export async function seedCookLogs(
 /** Stores a stock item, by default unopened cumin that is in stock, and returns its id. */
 export async function seedStockItem(database: Database, overrides: Partial<StockInput> = {}) {
   const item = { name: "Cumin", inStock: true, openedOn: null, note: null, ...overrides };
-  const result = await saveStockItem(database, item);
-  if (result.status !== "saved") throw new Error(`Stock already has the name ${item.name}`);
-  return result.id;
+  return saveStockItem(database, item);
 }
 
 /** Turns Pro on or off without a purchase. */

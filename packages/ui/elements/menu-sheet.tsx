@@ -1,4 +1,4 @@
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { Icon, type IconComponent } from "../icons/icon";
 import { mergeClasses } from "../utils/merge-classes";
 import { Card } from "./card";
@@ -9,7 +9,6 @@ import { Text } from "./text";
 export interface MenuItem {
   icon: IconComponent;
   label: string;
-  description?: string;
   isDestructive?: boolean;
   onSelect: () => void;
 }
@@ -27,14 +26,13 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
       <SheetBody>
         <Card className="py-1">
           <SeparatedRows>
-            {items.map(({ icon, label, description, isDestructive, onSelect }) => {
+            {items.map(({ icon, label, isDestructive, onSelect }) => {
               const colorClass = isDestructive ? "text-destructive-foreground" : "text-foreground";
               return (
                 <Pressable
                   key={label}
                   role="button"
                   aria-label={label}
-                  accessibilityHint={description}
                   onPress={() => {
                     onClose();
                     onSelect();
@@ -42,10 +40,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
                   className="min-h-[54px] flex-row items-center gap-3.5 py-2.5 active:opacity-60"
                 >
                   <Icon as={icon} className={colorClass} />
-                  <View className="flex-1">
-                    <Text className={mergeClasses("font-medium", colorClass)}>{label}</Text>
-                    {description ? <Text variant="secondary">{description}</Text> : null}
-                  </View>
+                  <Text className={mergeClasses("flex-1 font-medium", colorClass)}>{label}</Text>
                 </Pressable>
               );
             })}

@@ -15,9 +15,7 @@ export function RadioRow({ label, description, isSelected, onPress }: RadioRowPr
   return (
     <Pressable
       role="radio"
-      aria-label={label}
       aria-checked={isSelected}
-      accessibilityHint={description}
       onPress={onPress}
       className="min-h-[54px] shrink grow flex-row items-center gap-3 py-2.5 active:opacity-60"
     >

@@ -1,3 +1,4 @@
+import { FormSheet, type FormSheetOptions } from "@dabba/app/components/form-sheet";
 import type { IngredientLine } from "@dabba/domain/model/recipe";
 import {
   type IngredientFormValues,
@@ -16,10 +17,9 @@ import { View } from "react-native";
 import { FormTextField } from "../form-text-field";
 import { changeAndTouchField } from "./change-and-touch-field";
 import { type IngredientForm, IngredientMeasureFields } from "./ingredient-measure-fields";
-import { LineSheet, type LineSheetOptions } from "./line-sheet";
 import { SuggestionRow } from "./suggestion-row";
 
-interface IngredientLineSheetProps extends LineSheetOptions<IngredientLine> {
+interface IngredientLineSheetProps extends FormSheetOptions<IngredientLine> {
   /** The line to edit. Without it, the sheet creates a line. */
   line?: IngredientLine;
   /** Unvalidated initial values of a new line. */
@@ -28,7 +28,7 @@ interface IngredientLineSheetProps extends LineSheetOptions<IngredientLine> {
 
 export function IngredientLineSheet({ line, draftValues, ...options }: IngredientLineSheetProps) {
   return (
-    <LineSheet
+    <FormSheet
       {...options}
       schema={ingredientFormSchema}
       initialValues={{ ...toIngredientFormValues(line), ...draftValues }}
@@ -52,7 +52,7 @@ export function IngredientLineSheet({ line, draftValues, ...options }: Ingredien
           />
         </>
       )}
-    </LineSheet>
+    </FormSheet>
   );
 }
 

@@ -1,3 +1,4 @@
+import { FormSheet, type FormSheetOptions } from "@dabba/app/components/form-sheet";
 import {
   type SpiceLineFormValues,
   spiceLineFormSchema,
@@ -11,11 +12,10 @@ import { Controller, type UseFormReturn } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { FormTextField } from "../form-text-field";
 import { changeAndTouchField } from "./change-and-touch-field";
-import { LineSheet, type LineSheetOptions } from "./line-sheet";
 import { SpiceAmountField } from "./spice-amount-field";
 import { SpiceSuggestions } from "./spice-suggestions";
 
-interface SpiceLineSheetProps extends LineSheetOptions<SpiceLine> {
+interface SpiceLineSheetProps extends FormSheetOptions<SpiceLine> {
   /** The line to edit. Without it, the sheet creates a line. */
   line?: SpiceLine;
   /** The phase of a new line. Without it, a selected suggestion supplies its usual phase. */
@@ -35,7 +35,7 @@ const EMPTY_VALUES: SpiceLineFormValues = {
 export function SpiceLineSheet({ line, phase, draftValues, ...options }: SpiceLineSheetProps) {
   const givenValues = line ? toSpiceLineFormValues(line) : { phase, ...draftValues };
   return (
-    <LineSheet
+    <FormSheet
       {...options}
       schema={spiceLineFormSchema}
       initialValues={{
@@ -46,7 +46,7 @@ export function SpiceLineSheet({ line, phase, draftValues, ...options }: SpiceLi
       firstFieldName="name"
     >
       {(form) => <SpiceFields form={form} givenValues={givenValues} />}
-    </LineSheet>
+    </FormSheet>
   );
 }
 

@@ -1,10 +1,10 @@
-import type { Database, Executor } from "@dabba/app/db/database";
+import type { Executor } from "@dabba/app/db/database";
 import { blends, blendVersions } from "@dabba/app/db/schema/notebook";
 import { spiceLines } from "@dabba/app/db/schema/recipe-lines";
 import { spiceStock } from "@dabba/app/db/schema/stock";
 import { type SpiceStock, spiceStockSchema } from "@dabba/domain/model/stock";
 import { getNameKey } from "@dabba/domain/name-key";
-import { and, desc, eq, getTableColumns, ne } from "drizzle-orm";
+import { desc, eq, getTableColumns } from "drizzle-orm";
 
 /** Without an `id`, a new item. */
 export type StockInput = Omit<SpiceStock, "id"> & { id?: string };
@@ -12,32 +12,21 @@ export type StockInput = Omit<SpiceStock, "id"> & { id?: string };
 export type StockUpdate = Pick<SpiceStock, "id"> &
   Partial<Pick<SpiceStock, "inStock" | "openedOn">>;
 
-/** A duplicate name is a result and not a rejection, because the form shows it under its field. */
-export type SaveStockResult = { status: "saved"; id: string } | { status: "duplicate-name" };
-
 /** Every stock item, by name. */
 export async function listStock(executor: Executor): Promise<SpiceStock[]> {
   const { nameKey, ...columns } = getTableColumns(spiceStock);
   return executor.select(columns).from(spiceStock).orderBy(nameKey);
 }
 
-export async function saveStockItem(
-  database: Database,
-  input: StockInput,
-): Promise<SaveStockResult> {
-  const item = spiceStockSchema.parse({ ...input, id: input.id ?? database.createId() });
+/** Inserts or updates an item and returns its id. The unique index rejects a duplicate name. */
+export async function saveStockItem(executor: Executor, input: StockInput): Promise<string> {
+  const item = spiceStockSchema.parse({ ...input, id: input.id ?? executor.createId() });
   const row = { ...item, nameKey: getNameKey(item.name) };
-
-  return database.transaction(async (transaction) => {
-    const isDuplicate = and(eq(spiceStock.nameKey, row.nameKey), ne(spiceStock.id, row.id));
-    if ((await transaction.$count(spiceStock, isDuplicate)) > 0)
-      return { status: "duplicate-name" };
-    await transaction
-      .insert(spiceStock)
-      .values(row)
-      .onConflictDoUpdate({ target: spiceStock.id, set: row });
-    return { status: "saved", id: row.id };
-  });
+  await executor
+    .insert(spiceStock)
+    .values(row)
+    .onConflictDoUpdate({ target: spiceStock.id, set: row });
+  return row.id;
 }
 
 /** Adds each name as in stock with no opened date, skipping names that are already registered. */

@@ -28,18 +28,12 @@ export const BlendMenu = memo(function BlendMenu({ blend }: { blend: BlendDetail
     {
       icon: Copy,
       label: "Duplicate",
-      description: `Start a new blend from version ${blend.version.number}.`,
       onSelect: () =>
         router.navigate({ pathname: "/editor", params: { sourceVersionId: blend.version.id } }),
     },
     blend.archived
       ? { icon: ArchiveRestore, label: "Unarchive", onSelect: () => setArchived.mutate(false) }
-      : {
-          icon: Archive,
-          label: "Archive",
-          description: "Put it away. Its logs stay.",
-          onSelect: () => setArchived.mutate(true),
-        },
+      : { icon: Archive, label: "Archive", onSelect: () => setArchived.mutate(true) },
     {
       icon: Trash,
       label: "Delete blend",

@@ -79,7 +79,7 @@ describe("versions", () => {
     await openBlend();
 
     await pressButton("Version 2");
-    await pressControl("radio", "Version 1");
+    await pressControl("radio", /^Version 1/);
 
     expect(await screen.findByLabelText("Cumin 1 tsp")).toBeOnTheScreen();
   });

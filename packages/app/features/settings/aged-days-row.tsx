@@ -1,5 +1,5 @@
+import { FormSheet } from "@dabba/app/components/form-sheet";
 import { FormTextField } from "@dabba/app/components/form-text-field";
-import { LineSheet } from "@dabba/app/components/line-sheets/line-sheet";
 import { useUpdateSettings } from "@dabba/app/data/settings/queries";
 import { formatCount } from "@dabba/domain/format-count";
 import { agedDaysFormSchema } from "@dabba/domain/forms/aged-days-form";
@@ -30,7 +30,7 @@ export function AgedDaysRow({ agedDays }: { agedDays: number }) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <LineSheet
+        <FormSheet
           title="Spices age after"
           subtitle="A spice that has been open for longer is marked Aged."
           schema={agedDaysFormSchema}
@@ -70,7 +70,7 @@ export function AgedDaysRow({ agedDays }: { agedDays: number }) {
               </ChipRow>
             </>
           )}
-        </LineSheet>
+        </FormSheet>
       )}
     </>
   );

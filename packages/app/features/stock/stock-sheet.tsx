@@ -1,5 +1,5 @@
+import { FormSheet } from "@dabba/app/components/form-sheet";
 import { FormTextField } from "@dabba/app/components/form-text-field";
-import { LineSheet } from "@dabba/app/components/line-sheets/line-sheet";
 import { useDeleteStockItem, useSaveStockItem } from "@dabba/app/data/stock/queries";
 import { createStockFormSchema } from "@dabba/domain/forms/stock-form";
 import type { SpiceStock } from "@dabba/domain/model/stock";
@@ -25,7 +25,7 @@ export function StockSheet({ item, stock, onClose }: StockSheetProps) {
 
   return (
     <>
-      <LineSheet
+      <FormSheet
         title={item ? "Edit spice" : "Add a spice"}
         schema={createStockFormSchema(stock, id)}
         initialValues={{ name, inStock, openedOn, note: note ?? "" }}
@@ -71,7 +71,7 @@ export function StockSheet({ item, stock, onClose }: StockSheetProps) {
             />
           </>
         )}
-      </LineSheet>
+      </FormSheet>
       {item && isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete ${name}?`}

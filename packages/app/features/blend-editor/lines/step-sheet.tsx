@@ -1,14 +1,14 @@
+import { FormSheet, type FormSheetOptions } from "@dabba/app/components/form-sheet";
 import { FormTextField } from "@dabba/app/components/form-text-field";
-import { LineSheet, type LineSheetOptions } from "@dabba/app/components/line-sheets/line-sheet";
 import { stepFormSchema, toStepFormValues } from "@dabba/domain/forms/step-form";
 import { MAX_STEP_LENGTH, type Step } from "@dabba/domain/model/recipe";
 import { countCharacters } from "@dabba/domain/model/text";
 
 const EMPTY_STEP: Step = { text: "", minutes: null };
 
-export function StepSheet({ line, ...options }: LineSheetOptions<Step> & { line?: Step }) {
+export function StepSheet({ line, ...options }: FormSheetOptions<Step> & { line?: Step }) {
   return (
-    <LineSheet
+    <FormSheet
       {...options}
       schema={stepFormSchema}
       initialValues={toStepFormValues(line ?? EMPTY_STEP)}
@@ -36,6 +36,6 @@ export function StepSheet({ line, ...options }: LineSheetOptions<Step> & { line?
           />
         </>
       )}
-    </LineSheet>
+    </FormSheet>
   );
 }

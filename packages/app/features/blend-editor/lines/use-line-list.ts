@@ -1,4 +1,4 @@
-import type { LineSheetOptions } from "@dabba/app/components/line-sheets/line-sheet";
+import type { FormSheetOptions } from "@dabba/app/components/form-sheet";
 import { formatCount } from "@dabba/domain/format-count";
 import { MAX_LINE_COUNT } from "@dabba/domain/model/recipe";
 import { useCallback, useState } from "react";
@@ -48,7 +48,7 @@ export function useLineList<Line>(array: LineArray<NoInfer<Line>>, { noun }: Lin
     setSheet(null);
   }
 
-  function getAddSheetProps(addedCount: number): LineSheetOptions<Line> {
+  function getAddSheetProps(addedCount: number): FormSheetOptions<Line> {
     function addAnotherLine(line: Line) {
       append(line);
       setSheet({ mode: "add", addedCount: addedCount + 1 });
@@ -65,7 +65,7 @@ export function useLineList<Line>(array: LineArray<NoInfer<Line>>, { noun }: Lin
     };
   }
 
-  function getEditSheetProps(id: string): LineSheetOptions<Line> & { line?: Line } {
+  function getEditSheetProps(id: string): FormSheetOptions<Line> & { line?: Line } {
     const index = fields.findIndex((field) => field.id === id);
     return {
       title: `Edit ${noun}`,

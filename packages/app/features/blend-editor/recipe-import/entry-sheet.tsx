@@ -1,5 +1,5 @@
+import type { FormSheetOptions } from "@dabba/app/components/form-sheet";
 import { IngredientLineSheet } from "@dabba/app/components/line-sheets/ingredient-line-sheet";
-import type { LineSheetOptions } from "@dabba/app/components/line-sheets/line-sheet";
 import { SpiceLineSheet } from "@dabba/app/components/line-sheets/spice-line-sheet";
 import type { IngredientLine, SpiceLine, Step } from "@dabba/domain/model/recipe";
 import {
@@ -54,7 +54,7 @@ export function EntrySheet({ entry, stepIndex = 0, review, onChange, onClose }: 
   }
 
   function getSheetOptions<Line>(toImportedLine: (line: Line) => ImportedLine) {
-    const options: LineSheetOptions<Line> = {
+    const options: FormSheetOptions<Line> = {
       title: doubt ? "Fix this line" : "Edit this line",
       subtitle: doubt ? DOUBT_MESSAGES[doubt] : undefined,
       header: !isSplit && (

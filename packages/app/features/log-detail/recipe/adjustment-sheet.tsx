@@ -1,6 +1,6 @@
+import { FormSheet } from "@dabba/app/components/form-sheet";
 import { FormTextField } from "@dabba/app/components/form-text-field";
 import { IngredientLineSheet } from "@dabba/app/components/line-sheets/ingredient-line-sheet";
-import { LineSheet } from "@dabba/app/components/line-sheets/line-sheet";
 import { SpiceLineSheet } from "@dabba/app/components/line-sheets/spice-line-sheet";
 import { useDeleteAdjustment, useSaveAdjustment } from "@dabba/app/data/adjustments/queries";
 import type { AdjustmentInput } from "@dabba/app/data/adjustments/repository";
@@ -101,7 +101,7 @@ export function AdjustmentSheet({ logId, rows, lineKey, onClose }: AdjustmentShe
 
   if (!saltRow) return null;
   return (
-    <LineSheet
+    <FormSheet
       {...sheetProps}
       schema={saltFormSchema}
       initialValues={{ saltGrams: formatAmountInput(saltRow.actual, "g") }}
@@ -122,6 +122,6 @@ export function AdjustmentSheet({ logId, rows, lineKey, onClose }: AdjustmentShe
           selectTextOnFocus
         />
       )}
-    </LineSheet>
+    </FormSheet>
   );
 }

@@ -12,31 +12,33 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 
-/** The props that the owner of any line sheet supplies. Only the owner closes the sheet. */
-export interface LineSheetOptions<Line> {
+/** The props that the owner of a form sheet supplies. Only the owner closes the sheet. */
+export interface FormSheetOptions<Output> {
   title: string;
   subtitle?: string;
   /** Shown above the fields. */
   header?: ReactNode;
-  /** Called by Done with the valid line. */
-  onSubmit: (line: Line) => void;
+  /** Called by Done with the parsed values. */
+  onSubmit: (output: Output) => void;
   /** Called when the sheet is dismissed, after a confirmation if a field has changed. */
   onClose: () => void;
-  /** Adds an "Add another" button, which passes the valid line and then resets the fields. */
-  onAddAnother?: (line: Line) => void;
+  /** Adds an "Add another" button, which passes the parsed values and then resets the fields. */
+  onAddAnother?: (output: Output) => void;
   /** A button that ignores the fields, such as Remove. */
   secondaryAction?: { label: string; variant?: ButtonVariant; onPress: () => void };
 }
 
-interface LineSheetProps<Values extends FieldValues, Line> extends LineSheetOptions<Line> {
-  schema: z.ZodType<Line, Values>;
+interface FormSheetProps<Values extends FieldValues, Output> extends FormSheetOptions<Output> {
+  schema: z.ZodType<Output, Values>;
   initialValues: DefaultValues<Values>;
   firstFieldName: FieldPath<Values>;
-  children: (form: UseFormReturn<Values, unknown, Line>) => ReactNode;
+  children: (form: UseFormReturn<Values, unknown, Output>) => ReactNode;
 }
 
-/** The sheet, form state and buttons around the fields of one recipe line. */
-export function LineSheet<Values extends FieldValues, Line>(props: LineSheetProps<Values, Line>) {
+/** The sheet, form state and buttons around a few fields. */
+export function FormSheet<Values extends FieldValues, Output>(
+  props: FormSheetProps<Values, Output>,
+) {
   const { title, subtitle, onClose } = props;
   const isDirtyRef = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -49,7 +51,7 @@ export function LineSheet<Values extends FieldValues, Line>(props: LineSheetProp
   return (
     <>
       <Sheet title={title} subtitle={subtitle} onClose={requestClose}>
-        <LineForm {...props} isDirtyRef={isDirtyRef} />
+        <SheetForm {...props} isDirtyRef={isDirtyRef} />
       </Sheet>
       {isConfirming && (
         <ConfirmDialog
@@ -64,7 +66,7 @@ export function LineSheet<Values extends FieldValues, Line>(props: LineSheetProp
   );
 }
 
-function LineForm<Values extends FieldValues, Line>({
+function SheetForm<Values extends FieldValues, Output>({
   schema,
   initialValues,
   firstFieldName,
@@ -74,13 +76,13 @@ function LineForm<Values extends FieldValues, Line>({
   onAddAnother,
   secondaryAction,
   children,
-}: LineSheetProps<Values, Line> & { isDirtyRef: Ref<boolean> }) {
+}: FormSheetProps<Values, Output> & { isDirtyRef: Ref<boolean> }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialValues });
   const { isDirty } = form.formState;
   useImperativeHandle(isDirtyRef, () => isDirty, [isDirty]);
 
-  async function addAnotherLine() {
-    await form.handleSubmit((line) => onAddAnother?.(line))();
+  async function submitAndReset() {
+    await form.handleSubmit((output) => onAddAnother?.(output))();
     if (!schema.safeParse(form.getValues()).success) return;
     form.setFocus(firstFieldName);
     form.reset(undefined, { keepFieldsRef: true });
@@ -98,13 +100,13 @@ function LineForm<Values extends FieldValues, Line>({
               label="Add another"
               variant="secondary"
               className="min-w-[136px] grow"
-              onPress={addAnotherLine}
+              onPress={submitAndReset}
             />
           )}
           <Button
             label="Done"
             className="min-w-[136px] grow"
-            onPress={() => form.handleSubmit((line) => onSubmit(line))()}
+            onPress={() => form.handleSubmit((output) => onSubmit(output))()}
           />
         </>
       }
