@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { readRecords } from "@dabba/app/data/backup/read-records";
 import { entitlement } from "@dabba/app/db/schema/entitlement";
 import { feedbackItems } from "@dabba/app/db/schema/feedback";
@@ -26,6 +27,18 @@ it.each([
   ],
 ])("carries %s to a fresh install unchanged", async (_, buildNotebook) => {
   await expectRoundTrip(await createInstall(buildNotebook()));
+});
+
+it("carries a document that compresses to more than 64 KiB", async () => {
+  const notebook = generateNotebook({ blendCount: 20, logCount: 600, seed: 1, now: 0 });
+  const versions = notebook.blends.flatMap((blend) => blend.versions);
+  for (const log of versions.flatMap((version) => version.logs)) {
+    log.note = createHash("shake256", { outputLength: 100 })
+      .update(String(log.cookedAt))
+      .digest("base64");
+  }
+
+  await expectRoundTrip(await createInstall(notebook));
 });
 
 it("carries a blend and a log that are at every input limit", async () => {
