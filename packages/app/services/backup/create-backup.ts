@@ -39,7 +39,7 @@ export async function createBackup(context: BackupContext): Promise<CreatedBacku
 
   try {
     const output = new WritableStream<Uint8Array>({ write: (chunk) => file.writeChunk(chunk) });
-    const archive = new ZipWriter(output, CODEC_OPTIONS);
+    const archive = new ZipWriter(output);
     const logs = await writePhotos(context, archive, records.logs);
     const document = buildDocument({ ...records, logs }, createdAt);
     const { uncompressedSize } = await writeDocument(context, archive, document);
@@ -68,7 +68,7 @@ async function writePhotos(context: BackupContext, archive: ZipWriter<unknown>, 
     const bytes = await context.photoStorage.readPhoto(path);
     if (bytes && bytes.length <= MAX_PHOTO_BYTES) {
       // JPEG data does not compress further.
-      await archive.add(path, new Uint8ArrayReader(bytes), { level: 0 });
+      await archive.add(path, new Uint8ArrayReader(bytes), { ...CODEC_OPTIONS, level: 0 });
       writtenPaths.add(path);
     }
     await addProgress();
@@ -87,6 +87,7 @@ function writeDocument(
   const onProgress = context.startStage("write-records");
   const bytes = new TextEncoder().encode(JSON.stringify(document));
   return archive.add(DOCUMENT_ENTRY_NAME, new Uint8ArrayReader(bytes), {
+    ...CODEC_OPTIONS,
     onprogress: (byteCount) => onProgress(byteCount, bytes.length),
   });
 }
