@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
     name: "loading",
     ...NO_LOGS,
     options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).waitFor(),
+    open: (page) => page.getByRole("progressbar", { name: "Loading" }).last().waitFor(),
   },
   {
     name: "error",

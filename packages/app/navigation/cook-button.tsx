@@ -1,11 +1,9 @@
-import { useCheckLogLimit } from "@dabba/app/data/limits/queries";
-import { useCookingLogs } from "@dabba/app/data/logs/queries";
+import { useCheckCookStart } from "@dabba/app/data/logs/queries";
 import { formatCookStart } from "@dabba/domain/dates/format-cook-date";
 import { Button, type ButtonVariant } from "@dabba/ui/elements/button";
 import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import type { IconComponent } from "@dabba/ui/icons/icon";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useLimitHandler } from "./use-limit-handler";
 
 interface CookButtonProps {
@@ -20,24 +18,28 @@ interface CookButtonProps {
 
 /** Checks the log limit, offers to resume an unfinished cook, and opens Pre-cook Check. */
 export function CookButton({ blendId, versionId, servings, ...buttonProps }: CookButtonProps) {
-  const checkLogLimit = useCheckLogLimit();
+  const {
+    data: cookingLog,
+    mutate: checkCookStart,
+    reset: closePrompt,
+  } = useCheckCookStart(blendId);
   const handleLimit = useLimitHandler();
-  const cookingLog = useCookingLogs(blendId).data?.[0];
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   function openPreCookCheck() {
-    setIsPromptOpen(false);
+    closePrompt();
     router.navigate({ pathname: "/pre-cook-check", params: { versionId, servings } });
   }
 
   function resumeCook(logId: string) {
-    setIsPromptOpen(false);
+    closePrompt();
     router.navigate(`/logs/${logId}`);
   }
 
   function requestCook() {
-    checkLogLimit.mutate(undefined, {
-      onSuccess: () => (cookingLog ? setIsPromptOpen(true) : openPreCookCheck()),
+    checkCookStart(undefined, {
+      onSuccess: (unfinishedLog) => {
+        if (!unfinishedLog) openPreCookCheck();
+      },
       onError: (error) => handleLimit(error, requestCook),
     });
   }
@@ -45,7 +47,7 @@ export function CookButton({ blendId, versionId, servings, ...buttonProps }: Coo
   return (
     <>
       <Button onPress={requestCook} {...buttonProps} />
-      {isPromptOpen && cookingLog && (
+      {cookingLog && (
         <ConfirmDialog
           title="Still cooking this?"
           message={`The cook you ${formatCookStart(cookingLog.cookedAt, Date.now())} is not marked finished.`}
@@ -53,7 +55,7 @@ export function CookButton({ blendId, versionId, servings, ...buttonProps }: Coo
             { label: "Resume that cook", onPress: () => resumeCook(cookingLog.id) },
             { label: "Start another", variant: "secondary", onPress: openPreCookCheck },
           ]}
-          onCancel={() => setIsPromptOpen(false)}
+          onCancel={closePrompt}
         />
       )}
     </>

@@ -1,19 +1,10 @@
 import { useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabase } from "@dabba/app/provider/database";
 import { useMutation } from "@tanstack/react-query";
-import { checkLogLimit, checkVersionLimit, getUsage } from "./repository";
+import { checkVersionLimit, getUsage } from "./repository";
 
 export function useUsage() {
   return useNotebookQuery(["usage"], getUsage);
-}
-
-/** The check on tapping Cook with this. It fails with `LimitReachedError` at the limit. */
-export function useCheckLogLimit() {
-  const database = useDatabase();
-  return useMutation({
-    mutationFn: () => checkLogLimit(database),
-    meta: { errorMessage: "Couldn't start cooking." },
-  });
 }
 
 /** The check on tapping Improve from this log. It fails with `LimitReachedError` at the limit. */

@@ -1,8 +1,11 @@
 import { setBestLog } from "@dabba/app/data/blends/repository";
+import { checkLogLimit } from "@dabba/app/data/limits/repository";
 import { NOTEBOOK_KEY, useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import type { Database } from "@dabba/app/db/database";
+import { useDatabase } from "@dabba/app/provider/database";
+import { useMutation } from "@tanstack/react-query";
 import { findLastNote, findLog, type LogDetail } from "./detail-repository";
 import {
   type LogCursor,
@@ -35,10 +38,8 @@ export function useCookedBlends() {
   return useNotebookQuery(["cooked-blends"], listCookedBlends);
 }
 
-export function useCookingLogs(blendId?: string) {
-  return useNotebookQuery(["cooking-logs", blendId], (database) =>
-    listCookingLogs(database, blendId),
-  );
+export function useCookingLogs() {
+  return useNotebookQuery(["cooking-logs"], listCookingLogs);
 }
 
 export function useLog(logId: string) {
@@ -47,6 +48,19 @@ export function useLog(logId: string) {
 
 export function useLastNote(blendId: string) {
   return useNotebookQuery(["last-note", blendId], (database) => findLastNote(database, blendId));
+}
+
+/** Resolves to the blend's latest unfinished log, if any, or fails with `LimitReachedError`. */
+export function useCheckCookStart(blendId: string) {
+  const database = useDatabase();
+  return useMutation({
+    meta: { errorMessage: "Couldn't start cooking." },
+    async mutationFn() {
+      await checkLogLimit(database);
+      const [cookingLog] = await listCookingLogs(database, blendId);
+      return cookingLog;
+    },
+  });
 }
 
 /** Resolves to the new log's id, or fails with `LimitReachedError`. */
