@@ -4,15 +4,17 @@ import {
   calculateSpiceShares,
   formatSharePercent,
   type SpiceShare,
+  type SpiceShares,
 } from "@dabba/domain/proportions/spice-shares";
 import { useThemeColors } from "@dabba/ui/theme/theme-scope";
-import { arc, type PieArcDatum, pie } from "d3-shape";
+import { arc, type PieArcDatum, pie, pointRadial } from "d3-shape";
 import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 const OUTER_RADIUS = 50;
 const INNER_RADIUS = 23;
+const MAX_PIECE_DOT_COUNT = 10;
 
 const calculateSlices = pie<SpiceShare>()
   .value((share) => share.fraction)
@@ -36,14 +38,13 @@ interface SpiceChartProps {
   isDecorative?: boolean;
 }
 
-/** A ring of the spices' shares, or an empty ring if no spice has a gram equivalent. */
+/** A ring of the spices' shares by gram equivalent. */
 export const SpiceChart = memo(function SpiceChart({
   spices,
   size,
   isDecorative,
 }: SpiceChartProps) {
-  const colors = useThemeColors();
-  const { shares } = calculateSpiceShares(spices);
+  const { shares, pieces } = calculateSpiceShares(spices);
   return (
     <View
       accessible={!isDecorative}
@@ -52,14 +53,7 @@ export const SpiceChart = memo(function SpiceChart({
       aria-label={isDecorative ? undefined : describeShares(shares)}
     >
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        {shares.length === 0 && (
-          <Circle
-            r={(OUTER_RADIUS + INNER_RADIUS) / 2}
-            fill="none"
-            stroke={colors.border}
-            strokeWidth={OUTER_RADIUS - INNER_RADIUS}
-          />
-        )}
+        {shares.length === 0 && <PieceRing pieces={pieces} />}
         {calculateSlices(shares).map((slice) => (
           <Path
             key={slice.data.key}
@@ -71,3 +65,23 @@ export const SpiceChart = memo(function SpiceChart({
     </View>
   );
 });
+
+/** Replaces the slices if no spice has a gram equivalent: an empty ring with a dot for each spice. */
+function PieceRing({ pieces }: Pick<SpiceShares, "pieces">) {
+  const colors = useThemeColors();
+  const radius = (OUTER_RADIUS + INNER_RADIUS) / 2;
+  return (
+    <>
+      <Circle
+        r={radius}
+        fill="none"
+        stroke={colors.border}
+        strokeWidth={OUTER_RADIUS - INNER_RADIUS}
+      />
+      {pieces.slice(0, MAX_PIECE_DOT_COUNT).map(({ key, name }, index, dots) => {
+        const [cx, cy] = pointRadial((2 * Math.PI * index) / dots.length, radius);
+        return <Circle key={key} cx={cx} cy={cy} r={9} fill={getSpiceColor(name)} />;
+      })}
+    </>
+  );
+}

@@ -50,7 +50,8 @@ export function SegmentedControl<Value extends string>({
               style={isSelected ? SHADOWS.control : undefined}
               className={mergeClasses(
                 "grow items-center justify-center rounded-[11px] px-1.5 py-1",
-                isSelected ? "bg-card" : "bg-transparent",
+                // Android drops the corner radius of a view whose background was transparent.
+                isSelected ? "bg-selected" : "bg-muted",
               )}
             >
               <Text

@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { mergeClasses } from "../utils/merge-classes";
 import { Overlay, OverlayTitle } from "./overlay";
 import { Text } from "./text";
 import { useFocusedInputScroll } from "./use-focused-input-scroll";
@@ -86,11 +87,11 @@ export function SheetBody({ footer, children }: PropsWithChildren<{ footer?: Rea
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         className="shrink grow-0"
-        contentContainerClassName="gap-3 px-4 pt-1 pb-4"
+        contentContainerClassName={mergeClasses("gap-3 px-4 pt-1", footer ? "pb-2" : "pb-4")}
       >
         {children}
       </ScrollView>
-      {footer && <View className="flex-row flex-wrap gap-3 px-4 pb-4">{footer}</View>}
+      {footer && <View className="flex-row flex-wrap gap-3 px-4 pt-2.5 pb-4">{footer}</View>}
     </>
   );
 }

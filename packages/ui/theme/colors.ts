@@ -14,6 +14,8 @@ const lightColors = {
   "destructive-foreground": "#B3341F",
   border: "#E3E9DE",
   input: "#84927F",
+  /** The selected segment on a `muted` track. */
+  selected: "#FFFFFF",
   /** Decoration only: its contrast is too low for text. */
   accent: "#E9A820",
   scrim: "rgba(14, 20, 14, 0.45)",
@@ -38,6 +40,7 @@ const darkColors: ThemeColors = {
   "destructive-foreground": "#FF9C87",
   border: "#2C362C",
   input: "#6A7869",
+  selected: "#435143",
   accent: "#E9A820",
   scrim: "rgba(0, 0, 0, 0.65)",
 };
