@@ -1,6 +1,5 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import { useEffect } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SHADOWS } from "../theme/shadows";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
 import { Button, type ButtonVariant } from "./button";
@@ -33,10 +32,6 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const scheme = useThemeScheme();
   const hostName = useOverlayLayer("dialog");
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <AlertDialog.Root open onOpenChange={onCancel} className="absolute">

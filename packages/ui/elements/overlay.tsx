@@ -20,7 +20,12 @@ export function Overlay({ scheme, onClose, children }: PropsWithChildren<Overlay
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
       <Dialog.Portal hostName={hostName}>
-        <Dialog.Content key={contentKey} className="absolute inset-0 overflow-hidden">
+        <Dialog.Content
+          key={contentKey}
+          // By default it claims every touch, and no scroll view scrolls inside a touch responder.
+          onStartShouldSetResponder={undefined}
+          className="absolute inset-0 overflow-hidden"
+        >
           <ThemeScope scheme={scheme ?? screenScheme} className="flex-1">
             {children}
           </ThemeScope>

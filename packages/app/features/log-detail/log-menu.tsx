@@ -11,7 +11,6 @@ import ChartPie from "lucide-react-native/icons/chart-pie";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import { Keyboard } from "react-native";
 import { CookDateSheet } from "./cook-date-sheet";
 import { useNoteDraft } from "./result/note-draft";
 
@@ -33,14 +32,9 @@ export function LogMenu({ log }: { log: LogDetail }) {
     { icon: Trash, label: "Delete log", isDestructive: true, onSelect: () => setOverlay("delete") },
   ];
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setOverlay("menu");
-  }
-
   return (
     <>
-      <IconButton icon={Ellipsis} label="More actions" onPress={openMenu} />
+      <IconButton icon={Ellipsis} label="More actions" onPress={() => setOverlay("menu")} />
       {overlay === "menu" && (
         <MenuSheet title={`Cook ${log.cookNumber}`} items={items} onClose={closeOverlay} />
       )}

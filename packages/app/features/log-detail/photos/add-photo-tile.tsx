@@ -6,7 +6,7 @@ import { useThemeColors } from "@dabba/ui/theme/theme-scope";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
-import { ActivityIndicator, Keyboard, Pressable } from "react-native";
+import { ActivityIndicator, Pressable } from "react-native";
 
 interface AddPhotoTileProps {
   isLoading: boolean;
@@ -23,10 +23,7 @@ export function AddPhotoTile({ isLoading, onSelectSource }: AddPhotoTileProps) {
         aria-label="Add photo"
         aria-busy={isLoading}
         disabled={isLoading}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsMenuOpen(true);
-        }}
+        onPress={() => setIsMenuOpen(true)}
         className="flex-1 items-center justify-center gap-1 rounded-xl border border-input border-dashed active:opacity-60"
       >
         {isLoading ? (

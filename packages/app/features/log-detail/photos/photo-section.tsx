@@ -4,7 +4,7 @@ import type { LogPhoto } from "@dabba/app/data/logs/detail-repository";
 import { MAX_PHOTO_COUNT } from "@dabba/domain/model/cook-log";
 import { Section } from "@dabba/ui/elements/section";
 import { memo, type PropsWithChildren, useState } from "react";
-import { Keyboard, Pressable, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { AddPhotoTile } from "./add-photo-tile";
 import { PhotoViewer } from "./photo-viewer";
 import { usePhotoImport } from "./use-photo-import";
@@ -33,11 +33,6 @@ export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoS
   );
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
 
-  function openViewer(index: number) {
-    Keyboard.dismiss();
-    setViewedIndex(index);
-  }
-
   return (
     <>
       <Section title="Photos" detail={`${photos.length} of ${MAX_PHOTO_COUNT}`}>
@@ -47,7 +42,7 @@ export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoS
               <Pressable
                 role="button"
                 aria-label={`View photo ${index + 1}`}
-                onPress={() => openViewer(index)}
+                onPress={() => setViewedIndex(index)}
                 className="flex-1 active:opacity-70"
               >
                 <StoredPhoto path={path} className="flex-1 rounded-xl" />
