@@ -21,7 +21,7 @@ export function Section({
   return (
     <View className={titleVariant === "section" ? "gap-3 pt-3" : "gap-2 pt-2"}>
       <View className="flex-row flex-wrap items-center gap-x-2 px-1">
-        <Text role="heading" variant={titleVariant} className="shrink grow">
+        <Text role="heading" variant={titleVariant} className="max-w-full grow">
           {title}
         </Text>
         {detail ? <Text variant="secondary">{detail}</Text> : null}

@@ -50,7 +50,7 @@ const ChartLegend = memo(function ChartLegend({ spices }: { spices: SpiceLine[] 
   return (
     <View
       aria-hidden
-      className="shrink grow gap-0.5"
+      className="max-w-full grow gap-0.5"
       style={{ flexBasis: MIN_LEGEND_WIDTH * fontScale }}
     >
       {calculateSpiceShares(spices).shares.map(({ key, name, fraction }) => (

@@ -57,7 +57,7 @@ export const STEP_VIEW: LineView<Step> = {
     <>
       <StepNumber number={index + 1} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text className="shrink grow basis-[170px] text-sm">{text}</Text>
+        <Text className="max-w-full grow basis-[170px] text-sm">{text}</Text>
         {minutes ? <Badge label={formatMinutes(minutes)} tone="muted" /> : null}
       </View>
     </>

@@ -25,7 +25,7 @@ export function DoubtfulSection({ entries, onSelect, onSkip }: DoubtfulSectionPr
         <SeparatedRows>
           {entries.map((entry) => (
             <View key={entry.id} className="flex-row flex-wrap items-center justify-end gap-2 py-3">
-              <View className="shrink grow basis-[180px] items-start gap-1.5">
+              <View className="max-w-full grow basis-[180px] items-start gap-1.5">
                 <Text className="max-w-full">{entry.sourceText}</Text>
                 <Badge label={DOUBT_MESSAGES[entry.reason]} tone="warning" className="rounded-lg" />
               </View>
