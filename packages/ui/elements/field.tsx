@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useEffect } from "react";
 import { View } from "react-native";
+import { announceOnIos } from "../utils/announce-on-ios";
 import { mergeClasses } from "../utils/merge-classes";
 import { Text } from "./text";
 
@@ -24,6 +25,7 @@ export function Field({ label, hint, error, className, children }: PropsWithChil
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useEffect(() => announceOnIos(message), [message]);
   if (!message) return null;
   return (
     <Text

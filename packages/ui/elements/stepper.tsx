@@ -1,6 +1,7 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
+import { announceOnIos } from "../utils/announce-on-ios";
 import { playSelectionHaptic } from "../utils/haptics";
 import { mergeClasses } from "../utils/merge-classes";
 import { IconButton } from "./icon-button";
@@ -33,6 +34,7 @@ export function Stepper({
 
   function changeValue(delta: number) {
     playSelectionHaptic();
+    announceOnIos(String(value + delta));
     onChange(value + delta);
   }
 

@@ -1,10 +1,11 @@
 import type { BillingOutcome } from "@dabba/app/services/billing/types";
 import { Notice } from "@dabba/ui/elements/notice";
+import { announceOnIos } from "@dabba/ui/utils/announce-on-ios";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Info from "lucide-react-native/icons/info";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import type { ComponentProps } from "react";
+import { type ComponentProps, useEffect } from "react";
 
 const INFO = { icon: Info, tone: "muted" } as const;
 const DELAY = { icon: Clock, tone: "warning" } as const;
@@ -38,6 +39,7 @@ const NOTICES: Record<Exclude<BillingOutcome, "unlocked">, ComponentProps<typeof
 };
 
 export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined }) {
-  if (!outcome || outcome === "unlocked") return null;
-  return <Notice {...NOTICES[outcome]} />;
+  const notice = outcome && outcome !== "unlocked" ? NOTICES[outcome] : null;
+  useEffect(() => announceOnIos(notice?.message), [notice]);
+  return notice && <Notice {...notice} />;
 }
