@@ -54,7 +54,7 @@ export function DeveloperPanel({ services, onClose }: DeveloperPanelProps) {
       />
       <ScreenBody keyboardShouldPersistTaps="handled">
         {error && (
-          <Text numberOfLines={6} className="text-destructive">
+          <Text numberOfLines={6} className="text-destructive-foreground">
             {String(error.cause ?? error)}
           </Text>
         )}

@@ -1,18 +1,26 @@
-import { type PropsWithChildren, useEffect, useState } from "react";
-import { DevSettings, Modal } from "react-native";
+import { Icon } from "@dabba/ui/icons/icon";
+import Wrench from "lucide-react-native/icons/wrench";
+import { type PropsWithChildren, useState } from "react";
+import { Modal, Pressable } from "react-native";
 import type { DevServices } from "./dev-services";
 import { DeveloperPanel } from "./developer-panel";
 
-/** Adds an item to the React Native dev menu that shows the panel in place of the app. */
+/** Opens the panel from a button in the right gutter, because Expo Go's dev menu takes no items. */
 export function PhoneFrame({ services, children }: PropsWithChildren<{ services: DevServices }>) {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
 
-  useEffect(() => DevSettings.addMenuItem("Developer panel", () => setIsOpen(true)), []);
-
   return (
     <>
       {children}
+      <Pressable
+        role="button"
+        aria-label="Developer panel"
+        onPress={() => setIsOpen(true)}
+        className="absolute top-1/3 right-0 h-16 w-4 items-center justify-center rounded-l-lg bg-warning active:opacity-60"
+      >
+        <Icon as={Wrench} size={12} className="text-warning-foreground" />
+      </Pressable>
       <Modal visible={isOpen} onRequestClose={closePanel}>
         <DeveloperPanel services={services} onClose={closePanel} />
       </Modal>
