@@ -1,20 +1,31 @@
 import { RecoveryScreen } from "@dabba/app/components/recovery-screen";
 import { type Database, openDatabase } from "@dabba/app/db/database";
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, usePrefetchQuery, useQuery } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { createContext, type PropsWithChildren, use } from "react";
 import { useServices } from "./services";
 
 const DatabaseContext = createContext<Database | null>(null);
 
-/** Opens and migrates the database. The splash screen stays up until this renders something. */
-export function DatabaseProvider({ children }: PropsWithChildren) {
+function useDatabaseQueryOptions() {
   const { openSqlite } = useServices();
-  const { data, error, refetch } = useQuery({
+  return queryOptions({
     queryKey: ["database"],
     queryFn: async () => openDatabase(await openSqlite(), randomUUID),
     structuralSharing: false,
+    retryOnMount: false,
   });
+}
+
+/** Starts opening the database while `DatabaseProvider` is still waiting for the fonts. */
+export function DatabasePrefetch() {
+  usePrefetchQuery(useDatabaseQueryOptions());
+  return null;
+}
+
+/** Opens and migrates the database. The splash screen stays up until this renders something. */
+export function DatabaseProvider({ children }: PropsWithChildren) {
+  const { data, error, refetch } = useQuery(useDatabaseQueryOptions());
 
   if (error) return <RecoveryScreen error={error} onRetry={() => refetch()} />;
   if (!data) return null;

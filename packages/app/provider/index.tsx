@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { BillingProvider } from "./billing";
-import { DatabaseProvider } from "./database";
+import { DatabasePrefetch, DatabaseProvider } from "./database";
 import { FeedbackQueueProvider } from "./feedback-queue";
 import { FontProvider } from "./fonts";
 import { QueryProvider } from "./query";
@@ -20,6 +20,7 @@ export function AppProvider({ services, children }: PropsWithChildren<{ services
         <KeyboardProvider>
           <ServicesContext value={services}>
             <QueryProvider>
+              <DatabasePrefetch />
               <FontProvider>
                 <DatabaseProvider>
                   <ThemeProvider>
