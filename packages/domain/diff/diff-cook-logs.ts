@@ -10,7 +10,7 @@ import type { LogChange, LogDiff } from "./log-change";
  * Compares two cooks, adjustments included. `previous` is rescaled to the servings of `current`,
  * so that a change of servings does not report every line.
  */
-export function diffCookLogs(previous: CookLogContent, current: CookLogContent): LogDiff {
+export function listLogChanges(previous: CookLogContent, current: CookLogContent): LogChange[] {
   const servings = { previous: previous.snapshot.servings, current: current.snapshot.servings };
   const hasSameServings = servings.previous === servings.current;
   const changes = [
@@ -19,11 +19,15 @@ export function diffCookLogs(previous: CookLogContent, current: CookLogContent):
     ...diffSteps(previous.snapshot.steps, current.snapshot.steps),
     ...diffRatings(previous.ratings, current.ratings),
   ];
-  if (hasSameServings) return { changes, measuredChanges: [] };
+  return hasSameServings ? changes : [{ kind: "servings", ...servings }, ...changes];
+}
 
+/** `listLogChanges`, with the differences before rescaling if the servings differ. */
+export function diffCookLogs(previous: CookLogContent, current: CookLogContent): LogDiff {
+  const hasSameServings = previous.snapshot.servings === current.snapshot.servings;
   return {
-    changes: [{ kind: "servings", ...servings }, ...changes],
-    measuredChanges: diffLogLines(previous, current, "measured"),
+    changes: listLogChanges(previous, current),
+    measuredChanges: hasSameServings ? [] : diffLogLines(previous, current, "measured"),
   };
 }
 

@@ -3,7 +3,7 @@ import { PAGE_SIZE, type Page, splitPage } from "@dabba/app/data/pagination";
 import { buildSearchCondition, containsTerm } from "@dabba/app/data/search";
 import type { Executor } from "@dabba/app/db/database";
 import { blends, cookLogs } from "@dabba/app/db/schema/notebook";
-import { diffCookLogs } from "@dabba/domain/diff/diff-cook-logs";
+import { listLogChanges } from "@dabba/domain/diff/diff-cook-logs";
 import type { LogChange } from "@dabba/domain/diff/log-change";
 import type { ComparisonResult } from "@dabba/domain/model/cook-log";
 import { and, desc, eq, inArray, isNotNull, or } from "drizzle-orm";
@@ -62,7 +62,7 @@ export async function listLogs(
     const log = logs.get(id);
     if (!log) return [];
     const previousLog = logs.get(previousLogId);
-    const changes = previousLog ? diffCookLogs(previousLog, log).changes : null;
+    const changes = previousLog ? listLogChanges(previousLog, log) : null;
     return [{ ...log, comparisonResult, changes }];
   });
   return { items, nextCursor };
