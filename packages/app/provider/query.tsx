@@ -1,7 +1,12 @@
 import { LimitReachedError } from "@dabba/app/data/limits/limit-reached-error";
 import type { CrashReporter } from "@dabba/app/services/crash-reporter";
 import { describeFailure } from "@dabba/app/services/describe-failure";
-import { MutationCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import {
+  MutationCache,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from "@tanstack/react-query";
 import { type PropsWithChildren, useState } from "react";
 import { toast } from "sonner-native";
 import { useServices } from "./services";
@@ -12,6 +17,9 @@ declare module "@tanstack/react-query" {
     mutationMeta: { errorMessage?: string };
   }
 }
+
+// The default, `setTimeout`, delays each result and optimistic update until after the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(crashReporter: CrashReporter): QueryClient {
   return new QueryClient({

@@ -4,7 +4,7 @@ import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { useLog } from "@dabba/app/data/logs/queries";
 import { Screen, ScreenFooter } from "@dabba/ui/elements/screen";
 import { SegmentedControl } from "@dabba/ui/elements/segmented-control";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { CookEffects } from "./cook-mode/cook-effects";
 import { CookTab } from "./cook-mode/cook-tab";
@@ -30,7 +30,7 @@ export function LogDetailScreen({ logId }: { logId: string }) {
       >
         {(log) => (
           <NoteDraftProvider key={log.id} logId={log.id} storedNote={log.note}>
-            <LogContent log={log} />
+            <DeferredLogContent log={log} />
           </NoteDraftProvider>
         )}
       </QueryContent>
@@ -38,7 +38,12 @@ export function LogDetailScreen({ logId }: { logId: string }) {
   );
 }
 
-function LogContent({ log }: { log: LogDetail }) {
+/** Renders a changed log in the background, so that `RatingSection` paints a tap first. */
+function DeferredLogContent({ log }: { log: LogDetail }) {
+  return <LogContent log={useDeferredValue(log)} />;
+}
+
+const LogContent = memo(function LogContent({ log }: { log: LogDetail }) {
   const isCooking = log.status === "cooking";
   const [tab, setTab] = useState<(typeof TABS)[number]>(isCooking ? "recipe" : "result");
 
@@ -74,4 +79,4 @@ function LogContent({ log }: { log: LogDetail }) {
       </ScreenFooter>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { RatingRow } from "@dabba/app/components/rating-row";
-import { useSetRating } from "@dabba/app/data/logs/queries";
+import { useLog, useSetRating } from "@dabba/app/data/logs/queries";
 import { RATING_AXES, type Ratings } from "@dabba/domain/model/cook-log";
 import { Card } from "@dabba/ui/elements/card";
 import { Section } from "@dabba/ui/elements/section";
@@ -9,15 +9,15 @@ import { memo } from "react";
 
 interface RatingSectionProps {
   logId: string;
-  ratings: Ratings;
   previousRatings: Ratings | undefined;
 }
 
 export const RatingSection = memo(function RatingSection({
   logId,
-  ratings,
   previousRatings = {},
 }: RatingSectionProps) {
+  // The log that the parent renders is deferred.
+  const ratings = useLog(logId).data?.ratings ?? {};
   const { mutate: setRating } = useSetRating(logId);
   return (
     <Section title="How did it taste?" detail="Tap again to clear">

@@ -1,6 +1,7 @@
 import { GuideHint } from "@dabba/app/components/guide-hint";
 import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { diffCookLogs } from "@dabba/domain/diff/diff-cook-logs";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { ScreenFormBody } from "@dabba/ui/elements/screen";
 import { View } from "react-native";
 import { PhotoSection } from "../photos/photo-section";
@@ -21,19 +22,17 @@ export function ResultTab({ log }: { log: LogDetail }) {
       <View onLayout={handleListLayout}>
         <ChangesSection diff={diff} previousCookedAt={log.previousLog?.cookedAt} />
       </View>
-      <RatingSection
-        logId={log.id}
-        ratings={log.ratings}
-        previousRatings={log.previousLog?.ratings}
-      />
-      <ComparisonCard
-        logId={log.id}
-        hasPreviousLog={log.previousLog !== null}
-        comparisonResult={log.comparisonResult}
-        isBest={log.isBest}
-      />
-      <PhotoSection logId={log.id} photos={log.photos} />
-      <NoteSection />
+      <RatingSection logId={log.id} previousRatings={log.previousLog?.ratings} />
+      <Deferred>
+        <ComparisonCard
+          logId={log.id}
+          hasPreviousLog={log.previousLog !== null}
+          comparisonResult={log.comparisonResult}
+          isBest={log.isBest}
+        />
+        <PhotoSection logId={log.id} photos={log.photos} />
+        <NoteSection />
+      </Deferred>
     </ScreenFormBody>
   );
 }
