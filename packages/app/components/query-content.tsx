@@ -24,7 +24,6 @@ export function QueryContent<Data>({
   fallbackHeader,
   children,
 }: QueryContentProps<Data>) {
-  const isFocused = useIsFocused();
   const { data, error, refetch } = query;
   if (data !== undefined && data !== null) return children(data);
 
@@ -41,8 +40,12 @@ export function QueryContent<Data>({
           <Button label="Try again" onPress={() => refetch()} />
         </StatusPanel>
       )}
-      {/* A screen that deletes its own record is still visible while it closes. */}
-      {data === null && isFocused && <NotFoundPanel subject={subject} />}
+      {data === null && <FocusedNotFoundPanel subject={subject} />}
     </>
   );
+}
+
+/** A screen that deletes its own record is still visible while it closes. */
+function FocusedNotFoundPanel({ subject }: { subject: string }) {
+  return useIsFocused() && <NotFoundPanel subject={subject} />;
 }

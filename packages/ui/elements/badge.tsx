@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon, type IconComponent } from "../icons/icon";
 import { TONE_CLASSES, type Tone } from "../theme/tones";
@@ -11,7 +12,12 @@ interface BadgeProps {
   className?: string;
 }
 
-export function Badge({ label, icon, tone = "secondary", className }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone = "secondary",
+  className,
+}: BadgeProps) {
   const { surface, content } = TONE_CLASSES[tone];
   return (
     <View
@@ -27,4 +33,4 @@ export function Badge({ label, icon, tone = "secondary", className }: BadgeProps
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from "class-variance-authority";
-import type { ComponentProps } from "react";
+import { type ComponentProps, memo } from "react";
 import { Text as NativeText } from "react-native";
 import { mergeClasses } from "../utils/merge-classes";
 
@@ -23,7 +23,7 @@ const getTextClasses = cva("font-normal text-foreground", {
 
 type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof getTextClasses>;
 
-export function Text({ variant, className, ...props }: TextProps) {
+export const Text = memo(function Text({ variant, className, ...props }: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "title" ? 1.4 : MAX_FONT_SCALE}
@@ -31,4 +31,4 @@ export function Text({ variant, className, ...props }: TextProps) {
       {...props}
     />
   );
-}
+});

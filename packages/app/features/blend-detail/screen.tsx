@@ -7,10 +7,11 @@ import type { BlendDetail } from "@dabba/app/data/blends/repository";
 import { CookButton } from "@dabba/app/navigation/cook-button";
 import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Screen, ScreenBody, ScreenFooter } from "@dabba/ui/elements/screen";
 import { Stepper } from "@dabba/ui/elements/stepper";
 import CookingPot from "lucide-react-native/icons/cooking-pot";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { BlendHeader } from "./blend-header";
 import { BlendSummary } from "./blend-summary";
@@ -39,7 +40,7 @@ export function BlendDetailScreen({ blendId, versionId }: { blendId: string; ver
   );
 }
 
-function BlendContent({ blend }: { blend: BlendDetail }) {
+const BlendContent = memo(function BlendContent({ blend }: { blend: BlendDetail }) {
   const { recipe } = blend.version;
   const [selectedServings, setSelectedServings] = useState<number | null>(null);
   const servings = selectedServings ?? recipe.baseServings;
@@ -54,10 +55,12 @@ function BlendContent({ blend }: { blend: BlendDetail }) {
         <GuideHint step="cook" />
         <ProportionsCard spices={recipe.spices} scaledSpices={scaledRecipe.spices} />
         <SpiceSection spices={scaledRecipe.spices} servings={servings} />
-        <IngredientSection ingredients={scaledRecipe.ingredients} />
-        <SaltCard recipe={scaledRecipe} />
-        <StepSection steps={recipe.steps} />
-        <HistoryLink blend={blend} />
+        <Deferred>
+          <IngredientSection ingredients={scaledRecipe.ingredients} />
+          <SaltCard recipe={scaledRecipe} />
+          <StepSection steps={recipe.steps} />
+          <HistoryLink blend={blend} />
+        </Deferred>
       </ScreenBody>
       <ScreenFooter className="flex-row items-center">
         <Stepper
@@ -79,4 +82,4 @@ function BlendContent({ blend }: { blend: BlendDetail }) {
       </ScreenFooter>
     </>
   );
-}
+});

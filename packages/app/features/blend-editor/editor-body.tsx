@@ -1,5 +1,6 @@
 import { GuideHint } from "@dabba/app/components/guide-hint";
 import type { EditorSource } from "@dabba/app/data/drafts/editor-content";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Notice } from "@dabba/ui/elements/notice";
 import { ScreenFormBody } from "@dabba/ui/elements/screen";
 import GitBranch from "lucide-react-native/icons/git-branch";
@@ -38,12 +39,14 @@ export function EditorBody({ form, source, onImportPress }: EditorBodyProps) {
       <View onLayout={createLayoutHandler("spices")}>
         <SpiceSection control={control} scrollRef={scrollRef} />
       </View>
-      <View onLayout={createLayoutHandler("ingredients")}>
-        <IngredientSection control={control} scrollRef={scrollRef} />
-      </View>
-      <View onLayout={createLayoutHandler("steps")}>
-        <StepSection control={control} scrollRef={scrollRef} />
-      </View>
+      <Deferred>
+        <View onLayout={createLayoutHandler("ingredients")}>
+          <IngredientSection control={control} scrollRef={scrollRef} />
+        </View>
+        <View onLayout={createLayoutHandler("steps")}>
+          <StepSection control={control} scrollRef={scrollRef} />
+        </View>
+      </Deferred>
     </ScreenFormBody>
   );
 }

@@ -4,7 +4,7 @@ import type { EditorContent, EditorParams } from "@dabba/app/data/drafts/editor-
 import { useDeleteDraft, useEditorContent } from "@dabba/app/data/drafts/queries";
 import { getTargetBlendId } from "@dabba/app/data/drafts/repository";
 import { Screen } from "@dabba/ui/elements/screen";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { BlendEditor } from "./blend-editor";
 import { ResumeDraftDialog } from "./resume-draft-dialog";
 import { BlendEditorSkeleton } from "./skeleton";
@@ -24,7 +24,7 @@ export function BlendEditorScreen({ params }: { params: EditorParams }) {
   );
 }
 
-function ResumableEditor({ source, draft }: EditorContent) {
+const ResumableEditor = memo(function ResumableEditor({ source, draft }: EditorContent) {
   const [draftChoice, setDraftChoice] = useState<"resume" | "discard" | null>(null);
   const { mutate: deleteDraft } = useDeleteDraft();
 
@@ -49,4 +49,4 @@ function ResumableEditor({ source, draft }: EditorContent) {
       )}
     </>
   );
-}
+});

@@ -3,8 +3,10 @@ import { ScreenHeader } from "@dabba/app/components/screen-header";
 import { useBlendHistory } from "@dabba/app/data/blend-history/queries";
 import type { BlendHistory } from "@dabba/app/data/blend-history/repository";
 import { formatCount } from "@dabba/domain/format-count";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Screen, ScreenBody } from "@dabba/ui/elements/screen";
 import { Text } from "@dabba/ui/elements/text";
+import { memo } from "react";
 import { View } from "react-native";
 import { BestCookCard } from "./best-cook-card";
 import { ComparisonSection } from "./comparison-section";
@@ -28,7 +30,11 @@ export function BlendHistoryScreen({ blendId }: { blendId: string }) {
   );
 }
 
-function HistoryContent({ blend, cooks, isBestLogAdjusted }: BlendHistory) {
+const HistoryContent = memo(function HistoryContent({
+  blend,
+  cooks,
+  isBestLogAdjusted,
+}: BlendHistory) {
   const latestCook = cooks.at(-1);
   return (
     <ScreenBody>
@@ -47,10 +53,12 @@ function HistoryContent({ blend, cooks, isBestLogAdjusted }: BlendHistory) {
       ) : (
         <FirstCookCard version={blend.version} />
       )}
-      <VersionSection blendId={blend.id} />
+      <Deferred>
+        <VersionSection blendId={blend.id} />
+      </Deferred>
     </ScreenBody>
   );
-}
+});
 
 function formatTotals(cookCount: number, versionCount: number): string {
   const versionText = formatCount(versionCount, "version");

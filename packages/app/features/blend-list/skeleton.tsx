@@ -1,8 +1,9 @@
 import { Card } from "@dabba/ui/elements/card";
 import { Skeleton, SkeletonBlock } from "@dabba/ui/elements/skeleton";
+import { memo } from "react";
 import { View } from "react-native";
 
-export function BlendListSkeleton() {
+export const BlendListSkeleton = memo(function BlendListSkeleton() {
   return (
     <Skeleton>
       {[0, 1, 2].map((index) => (
@@ -19,4 +20,4 @@ export function BlendListSkeleton() {
       ))}
     </Skeleton>
   );
-}
+});

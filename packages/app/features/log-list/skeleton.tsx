@@ -1,8 +1,9 @@
 import { Card } from "@dabba/ui/elements/card";
 import { Skeleton, SkeletonBlock } from "@dabba/ui/elements/skeleton";
+import { memo } from "react";
 import { View } from "react-native";
 
-export function LogListSkeleton() {
+export const LogListSkeleton = memo(function LogListSkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock className="mt-2 h-4 w-1/3" />
@@ -18,4 +19,4 @@ export function LogListSkeleton() {
       ))}
     </Skeleton>
   );
-}
+});

@@ -2,9 +2,10 @@ import { useLastNote } from "@dabba/app/data/logs/queries";
 import { useToday } from "@dabba/app/provider/today";
 import { formatRelativeDate } from "@dabba/domain/dates/format-date";
 import { Text } from "@dabba/ui/elements/text";
+import { memo } from "react";
 import { View } from "react-native";
 
-export function LastNoteCard({ blendId }: { blendId: string }) {
+export const LastNoteCard = memo(function LastNoteCard({ blendId }: { blendId: string }) {
   const { data: lastNote } = useLastNote(blendId);
   const today = useToday();
   if (!lastNote) return null;
@@ -16,4 +17,4 @@ export function LastNoteCard({ blendId }: { blendId: string }) {
       <Text className="text-secondary-foreground">{lastNote.note.trim()}</Text>
     </View>
   );
-}
+});

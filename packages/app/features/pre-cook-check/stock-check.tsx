@@ -18,10 +18,11 @@ import { Text } from "@dabba/ui/elements/text";
 import { Icon } from "@dabba/ui/icons/icon";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
+import { memo } from "react";
 import { View } from "react-native";
 import { match } from "ts-pattern";
 
-export function StockCheck({ spices }: { spices: SpiceLine[] }) {
+export const StockCheck = memo(function StockCheck({ spices }: { spices: SpiceLine[] }) {
   const agedDays = useAgedDays();
   const today = useToday();
   return (
@@ -34,7 +35,7 @@ export function StockCheck({ spices }: { spices: SpiceLine[] }) {
       )}
     </QueryContent>
   );
-}
+});
 
 function describeReadySpices(readyCount: number, warningCount: number): string {
   if (warningCount === 0) return "Every spice is in stock and fresh";

@@ -11,6 +11,8 @@ import { Text } from "@dabba/ui/elements/text";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+const ROWS_PER_SCREEN = 11;
+
 const STATUS_BADGES = {
   "out-of-stock": { label: "Out of stock", tone: "destructive" },
   aged: { label: "Aged", tone: "warning" },
@@ -34,7 +36,7 @@ export function StockSection({ title, accessory, items, ...callbacks }: StockSec
   return (
     <Section title={title} titleVariant="overline" accessory={accessory}>
       <Card className="py-1">
-        <SeparatedRows>
+        <SeparatedRows initialRowCount={ROWS_PER_SCREEN}>
           {items.map((item) => (
             <StockRow key={item.id} {...item} {...callbacks} />
           ))}

@@ -1,7 +1,13 @@
 import { Icon } from "@dabba/ui/icons/icon";
 import { playSelectionHaptic } from "@dabba/ui/utils/haptics";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import { useCallback } from "react";
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  useCallback,
+  useDeferredValue,
+} from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 import type { ScrollRef } from "../use-scroll-to-error";
@@ -32,6 +38,8 @@ export function SortableLines<Line>({
   onEdit,
   onMove,
 }: SortableLinesProps<Line>) {
+  // The grid takes several times longer to mount than its rows, so it follows the first paint.
+  const isSortable = useDeferredValue(true, false);
   const moveLine = useCallback(
     (id: string, toIndex: number) => {
       const targetLine = lines[toIndex];
@@ -42,11 +50,11 @@ export function SortableLines<Line>({
     [lines, onMove],
   );
 
-  const renderItem = useCallback<SortableGridRenderItem<Line & { id: string }>>(
-    ({ item, index }) => {
+  const renderRow = useCallback(
+    (item: Line & { id: string }, index: number, Handle: ComponentType<PropsWithChildren>) => {
       const actions = MOVE_ACTIONS.filter(({ offset }) => lines[index + offset]);
       return (
-        <View className="flex-row items-center border-border border-b bg-card">
+        <View key={item.id} className="flex-row items-center border-border border-b bg-card">
           <Pressable
             role="button"
             aria-label={view.getLabel(item, index)}
@@ -61,19 +69,24 @@ export function SortableLines<Line>({
             {view.renderContent(item, index)}
           </Pressable>
           <View aria-hidden className="-mr-3">
-            <Sortable.Handle>
+            <Handle>
               <View className="h-[48px] w-[44px] items-center justify-center">
                 <Icon as={GripVertical} size={18} className="text-muted-foreground" />
               </View>
-            </Sortable.Handle>
+            </Handle>
           </View>
         </View>
       );
     },
     [lines, view, onEdit, moveLine],
   );
+  const renderItem = useCallback<SortableGridRenderItem<Line & { id: string }>>(
+    ({ item, index }) => renderRow(item, index, Sortable.Handle),
+    [renderRow],
+  );
 
   if (lines.length === 0) return null;
+  if (!isSortable) return lines.map((line, index) => renderRow(line, index, Fragment));
   return (
     <Sortable.Grid
       customHandle

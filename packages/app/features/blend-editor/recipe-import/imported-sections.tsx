@@ -2,6 +2,7 @@ import { PhaseHeading } from "@dabba/app/components/phase-heading";
 import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import type { ImportEntry } from "@dabba/domain/recipe-import/review";
 import { Card } from "@dabba/ui/elements/card";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
@@ -43,16 +44,18 @@ export const ImportedSections = memo(function ImportedSections({
           ))}
         </ImportedSection>
       )}
-      {ingredientRows.length > 0 && (
-        <ImportedSection title="Ingredients">
-          <ImportedRows rows={ingredientRows} view={INGREDIENT_VIEW} onSelect={onSelect} />
-        </ImportedSection>
-      )}
-      {stepRows.length > 0 && (
-        <ImportedSection title="Steps">
-          <ImportedRows rows={stepRows} view={STEP_VIEW} onSelect={onSelect} />
-        </ImportedSection>
-      )}
+      <Deferred>
+        {ingredientRows.length > 0 && (
+          <ImportedSection title="Ingredients">
+            <ImportedRows rows={ingredientRows} view={INGREDIENT_VIEW} onSelect={onSelect} />
+          </ImportedSection>
+        )}
+        {stepRows.length > 0 && (
+          <ImportedSection title="Steps">
+            <ImportedRows rows={stepRows} view={STEP_VIEW} onSelect={onSelect} />
+          </ImportedSection>
+        )}
+      </Deferred>
     </>
   );
 });

@@ -4,6 +4,7 @@ import {
   setEntrySkipped,
 } from "@dabba/domain/recipe-import/edit-review";
 import type { ImportReview } from "@dabba/domain/recipe-import/review";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { ScreenBody } from "@dabba/ui/elements/screen";
 import { useState } from "react";
 import { DoubtfulSection } from "./doubtful-section";
@@ -32,11 +33,13 @@ export function ReviewBody({ review, onChange }: ReviewBodyProps) {
         onSkip={(id) => onChange(setEntrySkipped(review, id, true))}
       />
       <ImportedSections entries={review.entries} onSelect={setSelection} />
-      <OmittedSection
-        entries={review.entries}
-        onSelect={setSelection}
-        onRestore={(id) => onChange(setEntrySkipped(review, id, false))}
-      />
+      <Deferred>
+        <OmittedSection
+          entries={review.entries}
+          onSelect={setSelection}
+          onRestore={(id) => onChange(setEntrySkipped(review, id, false))}
+        />
+      </Deferred>
       {selection && (
         <EntrySheet
           {...selection}

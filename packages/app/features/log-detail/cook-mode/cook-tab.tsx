@@ -8,6 +8,7 @@ import {
 } from "@dabba/app/data/cook-progress/queries";
 import type { CookProgress } from "@dabba/app/data/cook-progress/repository";
 import type { CookLog } from "@dabba/app/data/logs/detail-repository";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { ScreenBody } from "@dabba/ui/elements/screen";
 import { Skeleton, SkeletonBlock } from "@dabba/ui/elements/skeleton";
 import { type ComponentRef, useEffect, useRef } from "react";
@@ -53,7 +54,9 @@ function CookContent({ log, stepIndex, checkedLineKeys }: CookProgress & { log: 
       <GuideHint step="rate" />
       <CurrentStep log={log} stepIndex={stepIndex} onSelectStep={setStepIndex} />
       <RecipeLines log={log} checkedLineKeys={checkedLineKeys} onCheck={setLineChecked} />
-      <StepSection steps={log.snapshot.steps} currentIndex={stepIndex} onSelect={setStepIndex} />
+      <Deferred>
+        <StepSection steps={log.snapshot.steps} currentIndex={stepIndex} onSelect={setStepIndex} />
+      </Deferred>
     </ScreenBody>
   );
 }

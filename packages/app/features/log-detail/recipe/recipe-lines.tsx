@@ -18,6 +18,7 @@ import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "@dabba/domain/scaling/salt";
 import { Button } from "@dabba/ui/elements/button";
 import { Card } from "@dabba/ui/elements/card";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import Plus from "lucide-react-native/icons/plus";
@@ -73,24 +74,26 @@ export const RecipeLines = memo(function RecipeLines({
           />
         </Card>
       </Section>
-      <Section title="Ingredients and salt">
-        <Card className="py-1">
-          <SeparatedRows>
-            {rows.ingredients.map((row) => (
-              <RecipeRow key={row.key} {...formatIngredientRow(row)} {...getRowProps(row)} />
-            ))}
-            <RecipeRow
-              caption={formatSaltCaption(log)}
-              {...formatSaltRow(rows.salt, log.snapshot)}
-              {...getRowProps(rows.salt)}
+      <Deferred>
+        <Section title="Ingredients and salt">
+          <Card className="py-1">
+            <SeparatedRows>
+              {rows.ingredients.map((row) => (
+                <RecipeRow key={row.key} {...formatIngredientRow(row)} {...getRowProps(row)} />
+              ))}
+              <RecipeRow
+                caption={formatSaltCaption(log)}
+                {...formatSaltRow(rows.salt, log.snapshot)}
+                {...getRowProps(rows.salt)}
+              />
+            </SeparatedRows>
+            <AddLineButton
+              label="Add an ingredient"
+              onPress={() => setEditedLineKey(NEW_LINE_KEYS.ingredient)}
             />
-          </SeparatedRows>
-          <AddLineButton
-            label="Add an ingredient"
-            onPress={() => setEditedLineKey(NEW_LINE_KEYS.ingredient)}
-          />
-        </Card>
-      </Section>
+          </Card>
+        </Section>
+      </Deferred>
       {editedLineKey !== null && (
         <AdjustmentSheet
           logId={log.id}
