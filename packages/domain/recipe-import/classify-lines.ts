@@ -1,4 +1,4 @@
-import { isKnownName } from "./item-name";
+import { isKnownName, parseItemName } from "./item-name";
 import {
   findSectionStart,
   isGroupHeading,
@@ -9,7 +9,7 @@ import {
   startsWithNumber,
 } from "./line-patterns";
 import { type ParsedItem, parseItem } from "./parse-item";
-import { isContinuation, type SourceLine } from "./source-lines";
+import { isContinuation, joinLines, type SourceLine } from "./source-lines";
 
 type LineRole =
   | { role: "item"; item: ParsedItem; heading: string }
@@ -45,8 +45,7 @@ export function classifyLines(lines: SourceLine[], servingsLineIndex: number): C
       state.section = sectionStart;
       laterSections.shift();
     } else if (previousLine?.role === "step" && isContinuation(previousLine, line)) {
-      previousLine.sourceText += `\n${line.sourceText}`;
-      previousLine.text = `${previousLine.text} ${line.text}`.trim();
+      Object.assign(previousLine, joinLines(previousLine, line));
       continue;
     }
 
@@ -76,7 +75,7 @@ function classifyLine(
   const { text, sourceText } = line;
   if (section === "notes" || isMetadata(text)) return { role: "extraText" };
 
-  // The title "Dal tadka" would otherwise pass for a heading.
+  // The title "Dal tadka" would otherwise match a group heading.
   const canBeName = section === "introduction" && !state.hasName && !/^for |:$/i.test(text);
   if (!canBeName && (isGroupHeading(text) || /^#+ /.test(sourceText))) return { role: "heading" };
   if (section === "introduction" && isProse(text)) return { role: "extraText" };
@@ -94,11 +93,18 @@ function isStep(
   state: ParserState,
   previousLine?: ClassifiedLine,
 ): boolean {
+  if (isNameFirstItem(text)) return false;
   if (state.section === "steps") return !startsWithNumber(text);
   if (state.laterSections.includes("steps")) return startsWithInstruction(text) && isProse(text);
   const startsNumberedList =
     previousLine?.role === "item" && /^(?:1[.)] |step 1\b)/i.test(sourceText);
   return startsNumberedList || startsWithInstruction(text) || isProse(text);
+}
+
+/** Detects "Cumin - 1 tsp", as opposed to "Add 1 tsp cumin". */
+function isNameFirstItem(text: string): boolean {
+  const [name] = /^\P{N}{1,40}(?=\p{N})/u.exec(text) ?? [];
+  return !!name && isKnownName(parseItemName(name).name) && isKnownName(parseItem(text).name);
 }
 
 /** Detects an ingredient line that is not under an ingredients heading. */

@@ -61,18 +61,38 @@ describe("without headings", () => {
     expect(listKinds(["4 eggs", "1. Eggs go in for 8 min"])).toEqual(["ingredient", "step"]);
   });
 
+  test("does not take a long item that ends in a period for a step", () => {
+    expect(listKinds(["4 eggs", "Cumin powder - 1 and a half tsp."])).toEqual([
+      "ingredient",
+      "spice",
+    ]);
+  });
+
+  test("reads an item that follows an instruction", () => {
+    expect(listKinds(["Rice - 1 cup", "Add 2 cups water to it", "Jeera - 1 tsp"])).toEqual([
+      "ingredient",
+      "step",
+      "spice",
+    ]);
+  });
+
   test("does not take a title for a tempering heading", () => {
     const recipe = buildImportedRecipe(getReview(["Dal tadka", "1 tsp turmeric"]));
     expect(recipe).toMatchObject({ name: "Dal tadka", spices: [{ phase: "powder" }] });
   });
 });
 
-test.each(["US Customary - Metric", "1x2x3x", "▢", "Cook Mode", "4.9 from 120 votes"])(
-  "does not import the page control %j",
-  (line) => {
-    expect(listKinds(["Ingredients", line])).toEqual(["heading", "notImported"]);
-  },
-);
+test.each([
+  "US Customary - Metric",
+  "1x2x3x",
+  "▢",
+  "Cook Mode",
+  "4.9 from 120 votes",
+  "01:25 Making the gravy",
+  "Follow me on Instagram",
+])("does not import the page control %j", (line) => {
+  expect(listKinds(["Ingredients", line])).toEqual(["heading", "notImported"]);
+});
 
 test("does not take a short step for a cooking time", () => {
   expect(listKinds(["Method", "Cook 5 minutes"])).toEqual(["heading", "step"]);
@@ -80,6 +100,20 @@ test("does not take a short step for a cooking time", () => {
 
 test("does not take a listed spice that starts with a verb for a step", () => {
   expect(listKinds(["Ingredients", "Roast cumin powder - 1 tsp", "Method"])[1]).toBe("spice");
+});
+
+test("joins an amount to the item on the next line", () => {
+  const review = getReview(["Ingredients", "½", "tsp. ground cumin", "200 g", "Paneer"]);
+  expect(buildImportedRecipe(review)).toMatchObject({
+    spices: [{ name: "Cumin", amount: "1/2", unit: "tsp" }],
+    ingredients: [{ name: "Paneer", grams: "200" }],
+  });
+});
+
+test("does not join an amount that may belong to the item above it", () => {
+  expect(listKinds(["Ingredients", "Cumin", "1 tsp", "Turmeric", "½ tsp"]).slice(1)).toEqual(
+    Array(4).fill("doubtful"),
+  );
 });
 
 test("joins a step that was wrapped", () => {

@@ -3,6 +3,7 @@ import type { StockSpice } from "../catalog/suggest-spices";
 import { formatCount } from "../format-count";
 import { type ClassifiedLine, classifyLines } from "./classify-lines";
 import { applyListLimits } from "./edit-review";
+import { joinLeadingAmounts } from "./join-leading-amounts";
 import { toLineName } from "./normalize-line";
 import { readItem } from "./read-item";
 import { readServings } from "./read-servings";
@@ -24,7 +25,7 @@ export function importRecipe(text: string, stock: readonly StockSpice[]): Import
   if (lines.length === 0) return { ok: false, message: "Paste a recipe first" };
 
   const { lineIndex, ...servings } = readServings(lines.map((line) => line.text));
-  const classifiedLines = classifyLines(lines, lineIndex);
+  const classifiedLines = joinLeadingAmounts(classifyLines(lines, lineIndex));
   const title = classifiedLines.find((line) => line.role === "name")?.text ?? "";
   const entries = classifiedLines.map((line, id) => ({
     id,

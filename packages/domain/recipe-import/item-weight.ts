@@ -8,6 +8,8 @@ import type { ParsedItem } from "./parse-item";
 import type { DoubtReason } from "./review";
 
 const PINCHES_PER_TEASPOON = 16;
+/** In such numbers, "small onions" and "shallots" are Asian varieties of about 10 g each. */
+const SMALL_VARIETY = { pattern: /\bsmall\b|\bshallot/i, minCount: 5, minEstimatedGrams: 180 };
 const COUNTED_UNITS: MeasureUnit[] = ["piece", "can", "package", "bunch", "head"];
 /** Precedes a measure of something else: "1 cup yogurt or 100 g cream". */
 const OTHER_ITEM_INFIX = /\w.*\b(?:or|with|from) /i;
@@ -68,7 +70,10 @@ function calculateCountedWeight(
   if (isContainerSize || /\b(?:x|each|per)\b/i.test(text)) return weightIfEach;
 
   const estimate = convertMeasure(name, count);
-  const isEach = isNear(weightIfEach, estimate);
+  // Apart from cans, only the American "4 (6 oz) fillets" means each without saying so.
+  const isAmericanForm =
+    size.unit !== "g" && !/\w/.test(text.slice(count.endIndex, size.startIndex));
+  const isEach = (count.unit === "can" || isAmericanForm) && isNear(weightIfEach, estimate);
   // "2 cans (28 oz)" can be two large cans, although the total is that of two usual ones.
   const isTotal = isNear(weightIfTotal, estimate) && count.unit !== "can";
   if (isEach === isTotal) return { conversion: null, doubt: "ambiguousAmount" };
@@ -86,6 +91,20 @@ function convertMeasure(name: string, measure: Measure): ItemWeight {
   const ingredientMeasure = toIngredientMeasure(name, measure);
   const conversion = ingredientMeasure && convertToGrams(ingredientMeasure);
   if (measure.isRange) return { conversion, doubt: "amountRange" };
-  const isUnusualCan = measure.unit === "can" && /\b(?:small|large|big)\b/i.test(name);
-  return { conversion, doubt: measure.isImprecise || isUnusualCan ? "impreciseMeasure" : null };
+  const isImprecise = measure.isImprecise || hasUnusualSize(name, measure, conversion);
+  return { conversion, doubt: isImprecise ? "impreciseMeasure" : null };
+}
+
+function hasUnusualSize(
+  name: string,
+  { amount, unit }: Measure,
+  conversion: GramConversion | null,
+) {
+  if (unit === "can") return /\b(?:small|large|big)\b/i.test(name);
+  if (unit !== "piece" || !conversion) return false;
+  return (
+    SMALL_VARIETY.pattern.test(name) &&
+    toFraction(amount).gte(SMALL_VARIETY.minCount) &&
+    toFraction(conversion.grams).gte(SMALL_VARIETY.minEstimatedGrams)
+  );
 }

@@ -49,6 +49,7 @@ const METADATA = new RegExp(
     String.raw`(?:course|cuisine|author|calories|servings|yields?)\b|(?:serves|serving|makes|feeds|portions)\W*(?:\d|\w*$)`,
     String.raw`us customary|metric$|imperial$|\dx ?(?:\dx|$)|cook mode|prevent your screen`,
     "(?:print|pin|save|rate|share)(?: this)?(?: recipe|$)|jump to|advertisement|https?:",
+    String.raw`\d+:\d\d\b|follow (?:me|us)\b|subscribe\b`,
     String.raw`[\d.]+ (?:from \d+ |stars?$|ratings?\b|reviews?\b)`,
     String.raw`[\d -]+(?:$|(?:min|hour|hr|kcal|people|serving|portion)\w*(?: minutes| hours?)?$)`,
   ].join("|")})`,
@@ -76,7 +77,7 @@ export function isGroupHeading(line: string): boolean {
   return line.endsWith(":") ? !startsWithInstruction(line) : GROUP_HEADING.test(line);
 }
 
-/** Detects times, ratings and the controls of a recipe page. */
+/** Detects times, ratings, video chapters and the controls of a recipe page. */
 export function isMetadata(line: string): boolean {
   return line === "" || METADATA.test(line);
 }

@@ -11,6 +11,8 @@ const MARKUP_REWRITES: Rewrite[] = [
   [/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, " "],
   [/\[([^[\]]*)\]\([^()]*\)/g, "$1"],
   [/^\W*\[x\]/i, ""],
+  // The time and sender of a copied chat message.
+  [/^\[[^\]]*\d:\d\d[^\]]*\] [^:]+:/, ""],
   // Bullets, checkboxes and emoji, but not the point of ".5".
   [/^(?:(?!\.\d)[^\p{L}\p{N}("“'‘])+/u, ""],
   [/^(?:step ?\d+\b ?[.:)–—-]?|\(?\d{1,3}(?:\)|\.(?!\d)))/i, ""],
@@ -19,36 +21,6 @@ const MARKUP_REWRITES: Rewrite[] = [
 /** Removes bullets, list numbers, Markdown and irregular whitespace. */
 export function stripMarkup(line: string): string {
   return applyRewrites(line, MARKUP_REWRITES);
-}
-
-const NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
-const NUMBER_WORD = new RegExp(`\\b(${NUMBER_WORDS.join("|")})\\b(?![ -]spice)`, "gi");
-
-const NUMBER_REWRITES: Rewrite[] = [
-  [/[⁄∕]/g, "/"],
-  [/[‐-―−~〜]/g, "-"],
-  [/(\d) ?\/ ?(?=\d)/g, "$1/"],
-  // "1-1/2" is a mixed number, and "1/2-3/4" a range.
-  [/(?<![\d/])(\d+)-(?=\d\/\d)/g, "$1 "],
-  [/(\d) and (?:a |1[ -])?half\b/gi, "$1 1/2"],
-  [/(\d) ?(?:and|&|\+) *(?=\d\/\d)/gi, "$1 "],
-  [/(\/\d)(?:th|rd)\b/gi, "$1"],
-  [/(\d)-to-/gi, "$1 to "],
-  [/(\d) ?(?:["”]|''|′′)/g, "$1 inch "],
-  [/(\d) ?[x×] ?(?=\d)/gi, "$1 x "],
-  // parse-ingredient finds a measurement only between spaces: "300g/10oz".
-  [/(\d)-?(?=[a-z])/gi, "$1 "],
-  [/([a-z.])\/(?=\d)/gi, "$1 / "],
-  [/ {2,}/g, " "],
-];
-
-/** Rewrites numbers as ASCII digits, separate from their units. Decimal commas are kept. */
-export function normalizeNumbers(text: string): string {
-  const asciiText = text
-    .replace(/(\p{Nd})(?=\p{No})/gu, "$1 ")
-    .normalize("NFKC")
-    .replace(NUMBER_WORD, (word) => String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1));
-  return applyRewrites(asciiText, NUMBER_REWRITES);
 }
 
 /** Capitalizes `text` and truncates it to the length of a name. */

@@ -1,6 +1,6 @@
 import { NEW_BLEND_FORM_VALUES } from "../forms/blend-form";
 import { MAX_SERVINGS, MIN_SERVINGS } from "../model/recipe";
-import { normalizeNumbers } from "./normalize-line";
+import { normalizeNumbers } from "./normalize-numbers";
 import type { ServingsDoubt } from "./review";
 
 const COUNT = String.raw`(\d{1,4})( ?(?:-|/|to|or) ?\d+)?`;

@@ -25,13 +25,15 @@ const MEASURED_FORMS: Record<string, string> = {
 const WHOLE_FORM = /\b(?:whole|pods?|seeds?|blades?|green)\b/i;
 const COLOR_WORD = /\b(?:red|green|white|yellow|brown)\b/i;
 
-export interface SpiceContext {
+interface SpiceContext {
   stock: readonly StockSpice[];
   isTempering: boolean;
 }
 
 export function readSpice(item: ParsedItem, { stock, isTempering }: SpiceContext): LineOutcome {
-  const [measure] = item.measures;
+  // In "cinnamon 1 inch 2 pieces", the length only describes what is counted.
+  const [first, second] = item.measures;
+  const measure = first?.unit === "inch" && second?.unit === "piece" ? second : first;
   const quantity = measure && toQuantity(measure);
   const { name, spice } = identifySpice(item, quantity);
   const stockItem = findStockItem(stock, item.name, name);

@@ -9,6 +9,12 @@ test.each([
   ["Fry for five minutes or until soft, then stir for a minute.", 6],
   ["Simmer for 30 minutes, stirring every 5 minutes.", 30],
   ["Marinate for 30 minutes, or up to 4 hours.", 30],
+  ["Cook for twenty minutes.", 20],
+  ["Cook for forty-five minutes.", 45],
+  ["Simmer for a quarter of an hour.", 15],
+  ["Braise for an hour and a quarter.", 75],
+  ["Braise for an hour and a half.", 90],
+  ["Simmer for 10 minutes. It can be made 2 hours ahead.", 10],
   ["Soak for 12 hours.", null],
   ["Add 2 minced chillies and fry for 30 seconds.", null],
 ])("times %j at %j minutes", (text, minutes) => {

@@ -1,6 +1,7 @@
 import { extractMeasurements, type UnitOfMeasureDefinitions } from "parse-ingredient";
 import { MAX_STEP_LENGTH, MAX_STEP_MINUTES, type Step } from "../model/recipe";
-import { applyRewrites, normalizeNumbers, type Rewrite } from "./normalize-line";
+import { applyRewrites, type Rewrite } from "./normalize-line";
+import { normalizeNumbers } from "./normalize-numbers";
 
 const TIME_UNITS: UnitOfMeasureDefinitions = {
   minute: { short: "min", plural: "minutes", alternates: ["mins"] },
@@ -10,7 +11,10 @@ const MINUTES_PER_UNIT: Record<string, number> = { minute: 1, hour: 60 };
 
 const DURATION_REWRITES: Rewrite[] = [
   [/\bhalf an hour\b/gi, "30 minutes"],
-  [/\b(?:an|1) hour and a half\b/gi, "90 minutes"],
+  [/\bquarter (?:of an )?hour\b/gi, "15 minutes"],
+  [/\bhours? and a half\b/gi, "hour 30 minutes"],
+  [/\bhours? and a quarter\b/gi, "hour 15 minutes"],
+  [/\b(?:minute|hour)s? (?:ahead|in advance)\b/gi, ""],
   [/\b(?:an?|another) (?=minute|hour)/gi, "1 "],
   [/(\d) (?:more|further|additional) /gi, "$1 "],
   [/(\d),(?=\d)/g, "$1."],

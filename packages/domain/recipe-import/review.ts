@@ -36,7 +36,7 @@ export type LineOutcome =
 
 export type ImportEntry = LineOutcome & {
   id: number;
-  /** The line as pasted, trimmed. A step that was wrapped has all its lines, joined by "\n". */
+  /** The line as pasted, trimmed. An entry that spans lines has them all, joined by "\n". */
   sourceText: string;
   isSkipped: boolean;
 };

@@ -18,6 +18,13 @@ export function splitIntoLines(text: string): SourceLine[] {
     .map((sourceText) => ({ sourceText, text: stripMarkup(sourceText) }));
 }
 
+export function joinLines(first: SourceLine, second: SourceLine): SourceLine {
+  return {
+    sourceText: `${first.sourceText}\n${second.sourceText}`,
+    text: `${first.text} ${second.text}`.trim(),
+  };
+}
+
 /** Detects a line that continues the unfinished sentence of the line above. */
 export function isContinuation(previousLine: SourceLine, line: SourceLine): boolean {
   const isUnfinished =
