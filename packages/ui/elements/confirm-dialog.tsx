@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { SHADOWS } from "../theme/shadows";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
 import { Button, type ButtonVariant } from "./button";
+import { KeyboardDismisser } from "./keyboard-dismisser";
 import { useOverlayLayer } from "./overlay-host";
 import { Text } from "./text";
 
@@ -35,6 +36,7 @@ export function ConfirmDialog({
 
   return (
     <AlertDialog.Root open onOpenChange={onCancel} className="absolute">
+      <KeyboardDismisser />
       <AlertDialog.Portal hostName={hostName}>
         <AlertDialog.Content className="absolute inset-0">
           <ThemeScope scheme={scheme} className="flex-1">

@@ -7,11 +7,10 @@ import {
   use,
   useEffect,
   useId,
-  useLayoutEffect,
   useMemo,
   useState,
 } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 interface LayerHandle {
   hostName: string;
@@ -57,19 +56,12 @@ function OverlayLayer({ name, children }: PropsWithChildren<{ name: LayerName }>
   );
 }
 
-/**
- * Registers the calling overlay with its layer, and blurs the field that it covers. Returns the name
- * of that layer's portal host.
- */
+/** Registers the calling overlay with its layer, and returns the name of that layer's portal host. */
 export function useOverlayLayer(name: LayerName): string | undefined {
   const handle = use(LAYER_CONTEXTS[name]);
   useEffect(() => {
     handle?.setOverlayCount((count) => count + 1);
     return () => handle?.setOverlayCount((count) => count - 1);
   }, [handle]);
-  // A layout effect, so that it precedes the `autoFocus` of a field inside the overlay.
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-  }, []);
   return handle?.hostName;
 }

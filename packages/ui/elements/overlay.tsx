@@ -2,6 +2,7 @@ import * as Dialog from "@rn-primitives/dialog";
 import { type PropsWithChildren, useId } from "react";
 import type { ColorScheme } from "../theme/colors";
 import { ThemeScope, useThemeScheme } from "../theme/theme-scope";
+import { KeyboardDismisser } from "./keyboard-dismisser";
 import { useOverlayLayer } from "./overlay-host";
 
 interface OverlayProps {
@@ -19,6 +20,7 @@ export function Overlay({ scheme, onClose, children }: PropsWithChildren<Overlay
   const contentKey = useId();
   return (
     <Dialog.Root open onOpenChange={onClose} className="absolute">
+      <KeyboardDismisser />
       <Dialog.Portal hostName={hostName}>
         <Dialog.Content
           key={contentKey}
