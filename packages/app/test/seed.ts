@@ -1,7 +1,7 @@
 import { type AdjustmentInput, saveAdjustment } from "@dabba/app/data/adjustments/repository";
 import { findBlend } from "@dabba/app/data/blends/repository";
 import { type SavedBlend, saveBlend } from "@dabba/app/data/blends/save-blend";
-import { findVersion, insertVersion } from "@dabba/app/data/blends/version-repository";
+import { findVersion, insertVersions } from "@dabba/app/data/blends/version-repository";
 import { buildCookLogRow } from "@dabba/app/data/logs/log-row";
 import { setRating } from "@dabba/app/data/logs/repository";
 import { addPhoto } from "@dabba/app/data/photos/repository";
@@ -34,14 +34,15 @@ export async function seedVersion(
   const blend = await findBlend(database, blendId);
   if (!blend) throw new RecordNotFoundError("blends", blendId);
   const versionId = database.createId();
-  await insertVersion(database, {
+  const version = {
     id: versionId,
     blendId,
     number: blend.nextVersionNumber,
     parentLogId: null,
     createdAt: Date.now(),
     recipe: { ...blend.version.recipe, ...overrides },
-  });
+  };
+  await insertVersions(database, [version]);
   return { blendId, versionId, versionNumber: blend.nextVersionNumber };
 }
 

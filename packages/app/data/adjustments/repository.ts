@@ -2,6 +2,7 @@ import { findLogContent } from "@dabba/app/data/logs/detail-repository";
 import { getSpiceSearchKey } from "@dabba/app/data/logs/log-row";
 import type { Database } from "@dabba/app/db/database";
 import { RecordNotFoundError } from "@dabba/app/db/errors";
+import { insertRows } from "@dabba/app/db/insert-rows";
 import { logAdjustments } from "@dabba/app/db/schema/log-records";
 import { cookLogs } from "@dabba/app/db/schema/notebook";
 import { type LogAdjustment, logAdjustmentSchema } from "@dabba/domain/model/cook-log";
@@ -48,7 +49,7 @@ function updateAdjustments(
     const rows = adjustments.map((adjustment, sort) => ({ logId, sort, adjustment }));
 
     await transaction.delete(logAdjustments).where(eq(logAdjustments.logId, logId));
-    if (rows.length > 0) await transaction.insert(logAdjustments).values(rows);
+    await insertRows(transaction, logAdjustments, rows);
     await transaction
       .update(cookLogs)
       .set({ spiceSearchKey: getSpiceSearchKey(log.snapshot, adjustments) })

@@ -1,25 +1,21 @@
 import { setBestLog } from "@dabba/app/data/blends/repository";
+import { insertVersions } from "@dabba/app/data/blends/version-repository";
 import { buildCookLogRow } from "@dabba/app/data/logs/log-row";
 import type { Database, Executor } from "@dabba/app/db/database";
+import { insertRows } from "@dabba/app/db/insert-rows";
 import { logAdjustments, logPhotos, ratings } from "@dabba/app/db/schema/log-records";
-import { blends, blendVersions, cookLogs } from "@dabba/app/db/schema/notebook";
-import { ingredientLines, spiceLines, steps } from "@dabba/app/db/schema/recipe-lines";
+import { blends, cookLogs } from "@dabba/app/db/schema/notebook";
 import { spiceStock } from "@dabba/app/db/schema/stock";
 import {
   createProgressCounter,
   type ProgressCallback,
   splitIntoBatches,
 } from "@dabba/domain/backup/batches";
-import type { BackupLog, BackupVersion } from "@dabba/domain/backup/document";
+import type { BackupLog } from "@dabba/domain/backup/document";
 import type { MergePlan } from "@dabba/domain/backup/plan-merge";
 import { RATING_AXES } from "@dabba/domain/model/cook-log";
-import type { Recipe } from "@dabba/domain/model/recipe";
 import { getNameKey } from "@dabba/domain/name-key";
 import { sql } from "drizzle-orm";
-import type { SQLiteInsertValue, SQLiteTable } from "drizzle-orm/sqlite-core";
-
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const STATEMENT_ROW_COUNT = 500;
 
 /** Applies a merge plan in one transaction. It checks no free limit. */
 export function insertRecords(
@@ -51,26 +47,6 @@ function addNameKey<Item extends { name: string }>(item: Item) {
   return { ...item, nameKey: getNameKey(item.name) };
 }
 
-async function insertVersions(transaction: Executor, versions: BackupVersion[]) {
-  const buildLineRows = <Line>(getLines: (recipe: Recipe) => Line[]) =>
-    versions.flatMap(({ id: versionId, recipe }) =>
-      getLines(recipe).map((line, sort) => ({ ...line, versionId, sort })),
-    );
-  const versionRows = versions.map(({ recipe: { baseServings, saltPercent }, ...version }) => ({
-    ...version,
-    baseServings,
-    saltPercent,
-  }));
-  const spiceRows = buildLineRows((recipe) => recipe.spices);
-  const ingredientRows = buildLineRows((recipe) => recipe.ingredients);
-  const stepRows = buildLineRows((recipe) => recipe.steps);
-
-  await insertRows(transaction, blendVersions, versionRows);
-  await insertRows(transaction, spiceLines, spiceRows);
-  await insertRows(transaction, ingredientLines, ingredientRows);
-  await insertRows(transaction, steps, stepRows);
-}
-
 async function insertLogs(transaction: Executor, logs: BackupLog[]) {
   const logRows = logs.map((log) => buildCookLogRow(log, log.adjustments));
   const ratingRows = logs.flatMap((log) =>
@@ -90,14 +66,4 @@ async function insertLogs(transaction: Executor, logs: BackupLog[]) {
   await insertRows(transaction, ratings, ratingRows);
   await insertRows(transaction, logAdjustments, adjustmentRows);
   await insertRows(transaction, logPhotos, photoRows);
-}
-
-async function insertRows<Table extends SQLiteTable>(
-  transaction: Executor,
-  table: Table,
-  rows: SQLiteInsertValue<Table>[],
-) {
-  for (const batch of splitIntoBatches(rows, STATEMENT_ROW_COUNT)) {
-    await transaction.insert(table).values(batch);
-  }
 }

@@ -12,7 +12,7 @@ import {
 import { getNameKey } from "@dabba/domain/name-key";
 import { isSameRecipe } from "@dabba/domain/recipe/is-same-recipe";
 import { eq, max } from "drizzle-orm";
-import { findVersion, insertVersion, replaceRecipe } from "./version-repository";
+import { findVersion, insertVersions, replaceRecipe } from "./version-repository";
 
 export interface SaveBlendInput {
   target: EditorTarget;
@@ -84,6 +84,6 @@ async function appendVersion(
     .from(blendVersions)
     .where(eq(blendVersions.blendId, blendId));
   const number = (highest?.number ?? 0) + 1;
-  await insertVersion(transaction, { ...version, number, createdAt: Date.now() });
+  await insertVersions(transaction, [{ ...version, number, createdAt: Date.now() }]);
   return { blendId, versionId: id, versionNumber: number };
 }

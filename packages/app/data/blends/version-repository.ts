@@ -1,4 +1,5 @@
 import type { Database, Executor } from "@dabba/app/db/database";
+import { insertRows } from "@dabba/app/db/insert-rows";
 import { blendVersions, cookLogs } from "@dabba/app/db/schema/notebook";
 import { ingredientLines, spiceLines, steps } from "@dabba/app/db/schema/recipe-lines";
 import type { Recipe } from "@dabba/domain/model/recipe";
@@ -67,15 +68,18 @@ export async function findVersion(
   return version ?? null;
 }
 
-/** Inserts a version with its lines. It checks no limit, and must run in a transaction. */
-export async function insertVersion(
+/** Inserts versions with their lines. It checks no limit, and must run in a transaction. */
+export async function insertVersions(
   transaction: Executor,
-  version: Omit<BlendVersion, "blendName" | "logCount">,
+  versions: Omit<BlendVersion, "blendName" | "logCount">[],
 ): Promise<void> {
-  const { recipe, ...columns } = version;
-  const { baseServings, saltPercent } = recipe;
-  await transaction.insert(blendVersions).values({ ...columns, baseServings, saltPercent });
-  await insertLines(transaction, version.id, recipe);
+  const rows = versions.map(({ recipe: { baseServings, saltPercent }, ...version }) => ({
+    ...version,
+    baseServings,
+    saltPercent,
+  }));
+  await insertRows(transaction, blendVersions, rows);
+  await insertLines(transaction, versions);
 }
 
 /** Overwrites the content of an unlocked version. It must run in a transaction. */
@@ -87,7 +91,7 @@ export async function replaceRecipe(transaction: Executor, versionId: string, re
   for (const table of [spiceLines, ingredientLines, steps]) {
     await transaction.delete(table).where(eq(table.versionId, versionId));
   }
-  await insertLines(transaction, versionId, recipe);
+  await insertLines(transaction, [{ id: versionId, recipe }]);
 }
 
 /** Rejects for a blend's only version, and through the foreign key for a version with logs. */
@@ -105,12 +109,16 @@ export function deleteVersion(database: Database, versionId: string): Promise<vo
   });
 }
 
-async function insertLines(transaction: Executor, versionId: string, recipe: Recipe) {
-  const toRows = <Line>(lines: Line[]) => lines.map((line, sort) => ({ ...line, versionId, sort }));
+async function insertLines(transaction: Executor, versions: Pick<BlendVersion, "id" | "recipe">[]) {
+  const buildLineRows = <Line>(getLines: (recipe: Recipe) => Line[]) =>
+    versions.flatMap(({ id: versionId, recipe }) =>
+      getLines(recipe).map((line, sort) => ({ ...line, versionId, sort })),
+    );
+  const spiceRows = buildLineRows((recipe) => recipe.spices);
+  const ingredientRows = buildLineRows((recipe) => recipe.ingredients);
+  const stepRows = buildLineRows((recipe) => recipe.steps);
 
-  await transaction.insert(spiceLines).values(toRows(recipe.spices));
-  if (recipe.ingredients.length > 0) {
-    await transaction.insert(ingredientLines).values(toRows(recipe.ingredients));
-  }
-  if (recipe.steps.length > 0) await transaction.insert(steps).values(toRows(recipe.steps));
+  await insertRows(transaction, spiceLines, spiceRows);
+  await insertRows(transaction, ingredientLines, ingredientRows);
+  await insertRows(transaction, steps, stepRows);
 }
