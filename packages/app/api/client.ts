@@ -12,7 +12,7 @@ export function createApiClient(baseUrl: string, adapter?: AxiosAdapter): ApiCli
       baseURL: baseUrl,
       adapter,
       timeout: REQUEST_TIMEOUT_MS,
-      // Reject a body that is not JSON, so that a proxy's HTML page never passes for an answer.
+      // Reject a body that is not JSON, so that a proxy's HTML page is never read as a response.
       responseType: "json",
       transitional: { silentJSONParsing: false },
     }),

@@ -1,6 +1,6 @@
 import { createTestDatabase, openTestSqlite } from "@dabba/app/test/database";
 import { seedBlend, seedCookLogs } from "@dabba/app/test/seed";
-import { listCookSummaries, listVersionHistory } from "./blend-history/repository";
+import { findBlendHistory, listVersionHistory } from "./blend-history/repository";
 import { listBlends } from "./blends/list-repository";
 import { findBlend } from "./blends/repository";
 import { findLastNote, findLog } from "./logs/detail-repository";
@@ -32,7 +32,7 @@ it.each([
   ["listCookingLogs", 1, (database) => listCookingLogs(database)],
   ["listCookedBlends", 1, (database) => listCookedBlends(database)],
   ["findLastNote", 1, (database, { blendId }) => findLastNote(database, blendId)],
-  ["listCookSummaries", 1, (database, { blendId }) => listCookSummaries(database, blendId)],
+  ["findBlendHistory", 3, (database, { blendId }) => findBlendHistory(database, blendId)],
   ["listVersionHistory", 1, (database, { blendId }) => listVersionHistory(database, blendId)],
 ])("%s takes %i indexed statements", async (_name, statementCount, read) => {
   const plans = await explainRead(read);

@@ -1,4 +1,4 @@
-export type SqliteValue = string | number | null;
+type SqliteValue = string | number | null;
 
 /** One open SQLite connection. The entry point supplies it, so tests can run on `node:sqlite`. */
 export interface SqliteConnection {

@@ -1,4 +1,4 @@
-export interface BackupFileWriter {
+interface BackupFileWriter {
   /** Appends `chunk`. Await each call before the next. */
   writeChunk(chunk: Uint8Array): Promise<void>;
   /** Closes the file and resolves with its URI, for `ShareSheet.shareFile`. */

@@ -8,8 +8,10 @@ function formatInlineDate(timestamp: number, now: number): string {
 
 /** "started 6:40 pm" on the same day, else "started yesterday" or "started 8 Jan". */
 export function formatCookStart(cookedAt: number, now: number): string {
-  const when = isSameDay(cookedAt, now) ? formatTime(cookedAt) : formatInlineDate(cookedAt, now);
-  return `started ${when}`;
+  const startText = isSameDay(cookedAt, now)
+    ? formatTime(cookedAt)
+    : formatInlineDate(cookedAt, now);
+  return `started ${startText}`;
 }
 
 /** "Cooked today", "Cooked 8 Jan" or "Not cooked yet". */

@@ -1,7 +1,7 @@
 import type { CookLogContent } from "../model/cook-log";
 import type { Recipe } from "../model/recipe";
 import { scaleRecipe } from "../scaling/scale-recipe";
-import { diffCookLogs } from "./diff-cook-logs";
+import { listLogChanges } from "./diff-cook-logs";
 import type { LogChange } from "./log-change";
 
 function toCookLogContent(recipe: Recipe): CookLogContent {
@@ -10,5 +10,5 @@ function toCookLogContent(recipe: Recipe): CookLogContent {
 
 /** Compares two versions as if each were cooked at its base servings. */
 export function diffRecipes(previous: Recipe, current: Recipe): LogChange[] {
-  return diffCookLogs(toCookLogContent(previous), toCookLogContent(current)).changes;
+  return listLogChanges(toCookLogContent(previous), toCookLogContent(current));
 }

@@ -6,7 +6,7 @@ export const stepFormSchema = stepSchema.extend({
   minutes: createIntegerFieldSchema(stepSchema.shape.minutes),
 });
 
-export type StepFormValues = z.input<typeof stepFormSchema>;
+type StepFormValues = z.input<typeof stepFormSchema>;
 
 export function toStepFormValues({ text, minutes }: Step): StepFormValues {
   return { text, minutes: String(minutes ?? "") };

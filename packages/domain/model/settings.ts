@@ -6,12 +6,10 @@ export const MIN_AGED_DAYS = 30;
 export const MAX_AGED_DAYS = 730;
 export const DEFAULT_AGED_DAYS = 180;
 
-export const appearanceSchema = z.enum(APPEARANCES);
-
 /** A spice is aged once it has been open for more than this many days. */
 export const agedDaysSchema = z
   .int(`Use a whole number from ${MIN_AGED_DAYS} to ${MAX_AGED_DAYS}`)
   .min(MIN_AGED_DAYS)
   .max(MAX_AGED_DAYS);
 
-export type Appearance = z.infer<typeof appearanceSchema>;
+export type Appearance = (typeof APPEARANCES)[number];

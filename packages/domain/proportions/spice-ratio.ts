@@ -3,7 +3,7 @@ import { type Amount, toAmount, toFraction } from "../model/amount";
 import type { SpiceLine } from "../model/recipe";
 import { calculateSpiceShares } from "./spice-shares";
 
-export interface RatioTerm {
+interface RatioTerm {
   key: string;
   name: string;
   /** "3", or "6.7" in the decimal form. */

@@ -26,7 +26,7 @@ export interface SpiceShares {
   pieces: SpiceTotal[];
 }
 
-const GRAMS_PER_UNIT: Record<Exclude<SpiceUnit, "piece">, Amount> = {
+const GRAM_EQUIVALENTS: Record<Exclude<SpiceUnit, "piece">, Amount> = {
   tsp: "2",
   tbsp: "6",
   g: "1",
@@ -47,7 +47,7 @@ export function calculateSpiceShares(spices: readonly SpiceLine[]): SpiceShares 
   const linesInGrams = spices.flatMap(({ name, amount, unit }) =>
     unit === "piece"
       ? []
-      : { name, amount: toAmount(toFraction(amount).mul(GRAMS_PER_UNIT[unit])) },
+      : { name, amount: toAmount(toFraction(amount).mul(GRAM_EQUIVALENTS[unit])) },
   );
   const totalGrams = sumAmounts(linesInGrams.map((line) => line.amount));
   const shares = sumByName(linesInGrams)

@@ -5,7 +5,7 @@ import type { SpiceStock } from "../model/stock";
 /** Most urgent first. */
 const STOCK_STATUSES = ["out-of-stock", "aged", "ready"] as const;
 
-export type StockStatus = (typeof STOCK_STATUSES)[number];
+type StockStatus = (typeof STOCK_STATUSES)[number];
 
 type StockCondition =
   | { status: "aged"; ageDays: number }

@@ -4,7 +4,7 @@ import { KEEMA } from "./keema";
 import { TADKA_DAL } from "./tadka-dal";
 import { THREE_SPICE_CURRY } from "./three-spice-curry";
 
-export interface BlendTemplate {
+interface BlendTemplate {
   id: string;
   /** One sentence, shown under the name. */
   description: string;

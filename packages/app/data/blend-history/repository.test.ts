@@ -2,7 +2,7 @@ import { setBestLog } from "@dabba/app/data/blends/repository";
 import { deleteVersion } from "@dabba/app/data/blends/version-repository";
 import { createTestDatabase } from "@dabba/app/test/database";
 import { seedBlend, seedCookLog, seedVersion } from "@dabba/app/test/seed";
-import { findBlendHistory, findLogDiff, listCookSummaries, listVersionHistory } from "./repository";
+import { findBlendHistory, findLogDiff, listVersionHistory } from "./repository";
 
 async function createHistory() {
   const database = await createTestDatabase();
@@ -16,7 +16,7 @@ async function createHistory() {
 
 it("lists a blend's cooks oldest first, omitting unrated axes", async () => {
   const { database, blendId, earlierId, laterId } = await createHistory();
-  expect(await listCookSummaries(database, blendId)).toEqual([
+  expect((await findBlendHistory(database, blendId)).cooks).toEqual([
     { id: earlierId, cookNumber: 1, cookedAt: 1, versionNumber: 1, ratings: {} },
     { id: laterId, cookNumber: 2, cookedAt: 2, versionNumber: 2, ratings: { aroma: 5 } },
   ]);

@@ -46,10 +46,7 @@ export async function findBlendHistory(
 }
 
 /** Every log of a blend, oldest first. It reads no snapshot, so 300 logs stay a small result. */
-export async function listCookSummaries(
-  executor: Executor,
-  blendId: string,
-): Promise<CookSummary[]> {
+async function listCookSummaries(executor: Executor, blendId: string): Promise<CookSummary[]> {
   const ratingsQuery = executor
     .select({ json: sql`json_group_object(${ratings.axis}, ${ratings.value})` })
     .from(ratings)

@@ -23,7 +23,7 @@ export interface BlendCursor {
   lastUsedAt: number;
 }
 
-export interface BlendTotals {
+interface BlendTotals {
   /** Includes archived blends. */
   blendCount: number;
   archivedCount: number;

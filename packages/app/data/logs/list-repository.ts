@@ -27,7 +27,7 @@ export interface LogListItem extends CookLog {
   changes: LogChange[] | null;
 }
 
-export interface CookingLog {
+interface CookingLog {
   id: string;
   blendId: string;
   blendName: string;

@@ -20,7 +20,7 @@ export function buildCookLogRow(
   };
 }
 
-/** The names of the planned spices and of those added at the stove, as one search key. */
+/** The names of the planned spices and of those in `adjustments`, as one search key. */
 export function getSpiceSearchKey(snapshot: ScaledRecipe, adjustments: LogAdjustment[]): string {
   const adjustedLines = adjustments.flatMap((adjustment) =>
     adjustment.target === "spice" && adjustment.line ? [adjustment.line] : [],

@@ -11,6 +11,7 @@ import {
   type RatingValue,
 } from "@dabba/domain/model/cook-log";
 import { servingsSchema } from "@dabba/domain/model/recipe";
+import { countCharacters } from "@dabba/domain/model/text";
 import { getNameKey } from "@dabba/domain/name-key";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { and, eq, type SQL } from "drizzle-orm";
@@ -22,7 +23,7 @@ export interface StartCookInput {
   servings: number;
 }
 
-export interface RatingInput {
+interface RatingInput {
   axis: RatingAxis;
   /** Null clears the rating. */
   value: RatingValue | null;
@@ -76,7 +77,7 @@ export async function setRating(executor: Executor, logId: string, { axis, value
 }
 
 export async function setNote(executor: Executor, logId: string, note: string) {
-  const { length } = [...note];
+  const length = countCharacters(note);
   if (length > MAX_NOTE_LENGTH) {
     throw new RangeError(`note has ${length} characters; the maximum is ${MAX_NOTE_LENGTH}`);
   }

@@ -3,7 +3,7 @@ import type { DeletedLogs } from "./repository";
 
 /**
  * Returns a function that cancels notifications and deletes photo files after a commit. It reports
- * a failure and does not reject, because the write that the cook asked for has succeeded.
+ * a failure and does not reject, because the write itself has succeeded.
  */
 export function useLogCleanup() {
   const { crashReporter, notifications, photoStorage } = useServices();

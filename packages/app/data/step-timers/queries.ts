@@ -3,7 +3,7 @@ import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import type { StepTimer } from "@dabba/domain/timers/step-timer";
 import { deleteStepTimer, listStepTimers, saveStepTimer } from "./repository";
 
-export interface TimerChange {
+interface TimerChange {
   stepIndex: number;
   /** Null deletes the step's timer. */
   timer: StepTimer | null;

@@ -9,8 +9,7 @@ import { desc, eq, getTableColumns } from "drizzle-orm";
 /** Without an `id`, a new item. */
 export type StockInput = Omit<SpiceStock, "id"> & { id?: string };
 
-export type StockUpdate = Pick<SpiceStock, "id"> &
-  Partial<Pick<SpiceStock, "inStock" | "openedOn">>;
+type StockUpdate = Pick<SpiceStock, "id"> & Partial<Pick<SpiceStock, "inStock" | "openedOn">>;
 
 /** Every stock item, by name. */
 export async function listStock(executor: Executor): Promise<SpiceStock[]> {
