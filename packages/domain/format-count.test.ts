@@ -8,6 +8,6 @@ test.each([
   expect(formatCount(count, "log")).toBe(expected);
 });
 
-test("takes an irregular plural", () => {
+test("accepts an irregular plural", () => {
   expect(formatCount(2, "leaf", "leaves")).toBe("2 leaves");
 });

@@ -12,7 +12,7 @@ interface TestAppOptions {
   verifiers?: PurchaseVerifiers;
 }
 
-/** Builds the app for one test. The header Test-Peer-Address stands for the socket's address. */
+/** Builds the app for one test. The header Test-Peer-Address replaces the socket's address. */
 export function createTestApp(databaseUrl: string, options: TestAppOptions = {}) {
   const { variables, verifiers = { apple: fakeVerifier, google: fakeVerifier } } = options;
   const env = parseEnv({ DATABASE_URL: databaseUrl, ...variables });

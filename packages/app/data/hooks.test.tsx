@@ -64,7 +64,7 @@ async function renderLogOverList() {
 }
 
 describe("a rating", () => {
-  it("shows before it is stored, and is reverted if the write fails", async () => {
+  test("shows before it is stored, and is reverted if the write fails", async () => {
     const { connection, hooks } = await renderLogOverList();
     const write = Promise.withResolvers();
     jest.spyOn(connection, "query").mockReturnValue(write.promise);
@@ -75,7 +75,7 @@ describe("a rating", () => {
     await waitFor(() => expect(hooks.log.ratings).toEqual({}));
   });
 
-  it("refetches a covered list only when the list is shown again", async () => {
+  test("refetches an unfocused list only when it is focused again", async () => {
     const { hooks, runMutation } = await renderLogOverList();
     await runMutation("setRating", { axis: "heat", value: 4 });
     expect(hooks.logs[0].ratings).toEqual({});
@@ -85,7 +85,7 @@ describe("a rating", () => {
   });
 });
 
-it("starts one cook for each visit to a screen, however often it is tapped", async () => {
+test("starts one cook for each visit to a screen, however often it is tapped", async () => {
   const { database, blend, runMutation } = await renderLogOverList();
   const input = { versionId: blend.versionId, servings: 2 };
   await runMutation("startCook", input);
@@ -97,14 +97,14 @@ it("starts one cook for each visit to a screen, however often it is tapped", asy
   expect(await getUsage(database)).toEqual({ logCount: 3 });
 });
 
-it("cancels a log's notifications when it is finished", async () => {
+test("cancels a log's notifications when it is finished", async () => {
   const { logId, notifications, runMutation } = await renderLogOverList();
   await runMutation("finishLog");
   expect(notifications.cancelLogNotifications).toHaveBeenCalledWith([logId]);
 });
 
 describe("adding photos", () => {
-  it("keeps the earlier ones and stores no row for a failed copy", async () => {
+  test("keeps the earlier ones and stores no row for a failed copy", async () => {
     const { hooks, photoStorage, runMutation } = await renderLogOverList();
     photoStorage.importPhoto.mockResolvedValueOnce("b.jpg").mockRejectedValue(new Error("ENOENT"));
     await runMutation("addPhotos", ["b.jpg", "c.jpg"]);
@@ -113,7 +113,7 @@ describe("adding photos", () => {
     );
   });
 
-  it("deletes the copy if its row cannot be stored", async () => {
+  test("deletes the copy if its row cannot be stored", async () => {
     const { connection, photoStorage, runMutation } = await renderLogOverList();
     connection.failStatements();
     await runMutation("addPhotos", ["b.jpg"]);
@@ -122,21 +122,21 @@ describe("adding photos", () => {
 });
 
 describe("deleting a blend", () => {
-  it("deletes its photo files and cancels its notifications", async () => {
+  test("deletes its photo files and cancels its notifications", async () => {
     const { logId, notifications, photoStorage, runMutation } = await renderLogOverList();
     await runMutation("deleteBlend");
     expect(photoStorage.deletePhotos).toHaveBeenCalledWith(["a.jpg"]);
     expect(notifications.cancelLogNotifications).toHaveBeenCalledWith([logId]);
   });
 
-  it("keeps the files if the commit fails", async () => {
+  test("keeps the files if the commit fails", async () => {
     const { connection, photoStorage, runMutation } = await renderLogOverList();
     connection.failStatements(/^commit/);
     await runMutation("deleteBlend");
     expect(photoStorage.deletePhotos).not.toHaveBeenCalled();
   });
 
-  it("succeeds and reports the error if a file cannot be deleted", async () => {
+  test("succeeds and reports the error if a file cannot be deleted", async () => {
     const { crashReporter, hooks, photoStorage, runMutation } = await renderLogOverList();
     photoStorage.deletePhotos.mockRejectedValue(new Error("EACCES"));
     await runMutation("deleteBlend");

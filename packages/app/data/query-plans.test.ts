@@ -24,7 +24,7 @@ async function explainRead(read) {
   return Promise.all(plans);
 }
 
-it.each([
+test.each([
   ["listBlends", 2, (database) => listBlends(database)],
   ["findBlend", 2, (database, { blendId }) => findBlend(database, blendId)],
   ["listLogs", 2, (database) => listLogs(database)],
@@ -40,7 +40,7 @@ it.each([
   expect(plans.flat().filter((step) => TABLE_SCAN.test(step))).toEqual([]);
 });
 
-it.each([
+test.each([
   ["a later page", (database) => listLogs(database, {}, { cookedAt: 1, sequence: 1 })],
   ["a search", (database) => listLogs(database, { search: "cumin" })],
   ["a blend filter", (database, { blendId }) => listLogs(database, { blendId })],

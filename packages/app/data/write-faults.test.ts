@@ -27,14 +27,16 @@ async function seedNotebook(database) {
   return { blendId: locked.blendId, locked, unlocked, logId };
 }
 
-const saveTo = (database, target) =>
+const saveRecipe = (database, target) =>
   saveBlend(database, { target, recipe: buildNamedRecipe({ name: "New", steps: [buildStep()] }) });
 
 const WRITES = {
-  "saving a new blend": (database) => saveTo(database, { kind: "new" }),
-  "saving in place": (database, { unlocked }) => saveTo(database, { kind: "edit", ...unlocked }),
-  "saving a new version": (database, { locked }) => saveTo(database, { kind: "edit", ...locked }),
-  "saving an improvement": (database, ids) => saveTo(database, { kind: "improve", ...ids }),
+  "saving a new blend": (database) => saveRecipe(database, { kind: "new" }),
+  "saving in place": (database, { unlocked }) =>
+    saveRecipe(database, { kind: "edit", ...unlocked }),
+  "saving a new version": (database, { locked }) =>
+    saveRecipe(database, { kind: "edit", ...locked }),
+  "saving an improvement": (database, ids) => saveRecipe(database, { kind: "improve", ...ids }),
   "starting a cook": (database, { unlocked }) => startCook(database, { ...unlocked, servings: 2 }),
   "adjusting a log": (database, { logId }) =>
     saveAdjustment(database, logId, { target: "salt", saltGrams: "5" }),
@@ -44,7 +46,7 @@ const WRITES = {
   "deleting a blend": (database, { blendId }) => deleteBlend(database, blendId),
 };
 
-it.each(Object.entries(WRITES))("%s changes nothing if any statement fails", async (_, write) => {
+test.each(Object.entries(WRITES))("%s changes nothing if any statement fails", async (_, write) => {
   const connection = createFaultySqlite();
   const database = await createTestDatabase(connection);
   const ids = await seedNotebook(database);

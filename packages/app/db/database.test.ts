@@ -25,27 +25,27 @@ const insertStock = (executor, name) =>
   executor.insert(spiceStock).values({ id: name, name, nameKey: name }).run();
 
 describe("migrations", () => {
-  it("keeps every row when a migrated database is opened again", async () => {
+  test("keeps every row when a migrated database is opened again", async () => {
     const { connection, rowsBefore } = await createFilledConnection();
     await openDatabase(connection, randomUUID);
     expect(await dumpTables(connection)).toEqual(rowsBefore);
   });
 
-  it("enables foreign keys when no migration is pending", async () => {
+  test("enables foreign keys when no migration is pending", async () => {
     const { connection } = await createFilledConnection();
     await connection.execute("pragma foreign_keys = off");
     await openDatabase(connection, randomUUID);
     expect(await connection.query("pragma foreign_keys", [])).toEqual([[1]]);
   });
 
-  it("refuses a database newer than the app and erases nothing", async () => {
+  test("refuses a database newer than the app and erases nothing", async () => {
     const { connection, rowsBefore } = await createFilledConnection();
     await connection.execute("pragma user_version = 999");
     await expect(openDatabase(connection, randomUUID)).rejects.toThrow(DatabaseTooNewError);
     expect(await dumpTables(connection)).toEqual(rowsBefore);
   });
 
-  it.each([
+  test.each([
     ["fails partway", "delete from ratings; drop table missing_table;"],
     ["breaks a foreign key", "delete from blends;"],
   ])("rolls back a migration that %s", async (_case, script) => {
@@ -55,7 +55,7 @@ describe("migrations", () => {
     expect(await dumpTables(connection)).toEqual(rowsBefore);
   });
 
-  it("keeps child rows when a migration rebuilds their parent table", async () => {
+  test("keeps child rows when a migration rebuilds their parent table", async () => {
     const { connection, rowsBefore } = await createFilledConnection();
     await applyNextMigration(
       connection,
@@ -69,7 +69,7 @@ describe("migrations", () => {
 });
 
 describe("transactions", () => {
-  it("keeps a concurrent write when a transaction rolls back", async () => {
+  test("keeps a concurrent write when a transaction rolls back", async () => {
     const database = await createTestDatabase();
     let concurrentWrite = Promise.resolve();
     const transaction = database.transaction(async (handle) => {
@@ -83,7 +83,7 @@ describe("transactions", () => {
     expect(await database.select({ id: spiceStock.id }).from(spiceStock)).toEqual([{ id: "kept" }]);
   });
 
-  it("reports a full disk as the cause and stays usable", async () => {
+  test("reports a full disk as the cause and stays usable", async () => {
     const connection = openTestSqlite();
     const database = await createTestDatabase(connection);
     await connection.execute("pragma max_page_count = 1");

@@ -9,7 +9,7 @@ import { createFeedbackQueue } from "./feedback-queue";
 const REPORT = { category: "bug", text: "The chart is blank", appVersion: "1.2.0" };
 const NETWORK_ERROR = new AxiosError("Network Error", AxiosError.ERR_NETWORK);
 
-async function setUp(report = REPORT) {
+async function createFixture(report = REPORT) {
   const database = await createTestDatabase();
   const connectivity = createFakeConnectivity();
   const api = createFakeApi(connectivity);
@@ -20,7 +20,7 @@ async function setUp(report = REPORT) {
 }
 
 test("posts the report with the install id", async () => {
-  const { database, api, flushQueue } = await setUp();
+  const { database, api, flushQueue } = await createFixture();
 
   await flushQueue();
 
@@ -29,7 +29,7 @@ test("posts the report with the install id", async () => {
 });
 
 test("omits an app version that is not attached", async () => {
-  const { api, flushQueue } = await setUp({ ...REPORT, appVersion: null });
+  const { api, flushQueue } = await createFixture({ ...REPORT, appVersion: null });
 
   await flushQueue();
 
@@ -41,7 +41,7 @@ test.each([
   ["client-error", "failed", true],
   ["server-error", "queued", false],
 ])("after a %s response the item is %s", async (outcome, status, isComplete) => {
-  const { api, flushQueue, getStatuses } = await setUp();
+  const { api, flushQueue, getStatuses } = await createFixture();
   api.outcome = outcome;
 
   expect(await flushQueue()).toBe(isComplete);
@@ -49,7 +49,7 @@ test.each([
 });
 
 test("keeps an item queued after a 200, which only a proxy would send", async () => {
-  const { api, flushQueue, getStatuses } = await setUp();
+  const { api, flushQueue, getStatuses } = await createFixture();
   jest.spyOn(api, "createFeedback").mockResolvedValue({ status: 200 });
 
   await flushQueue();
@@ -58,7 +58,7 @@ test("keeps an item queued after a 200, which only a proxy would send", async ()
 });
 
 test("keeps an item queued while offline", async () => {
-  const { connectivity, flushQueue, getStatuses } = await setUp();
+  const { connectivity, flushQueue, getStatuses } = await createFixture();
   connectivity.isConnected = false;
 
   await flushQueue();
@@ -67,7 +67,7 @@ test("keeps an item queued while offline", async () => {
 });
 
 test("repeats the idempotency key after a network error", async () => {
-  const { database, api, flushQueue } = await setUp();
+  const { database, api, flushQueue } = await createFixture();
   const createFeedback = jest.spyOn(api, "createFeedback").mockRejectedValueOnce(NETWORK_ERROR);
 
   await flushQueue();
@@ -79,7 +79,7 @@ test("repeats the idempotency key after a network error", async () => {
 });
 
 test("sends an item once when flushes overlap", async () => {
-  const { api, flushQueue } = await setUp();
+  const { api, flushQueue } = await createFixture();
 
   await Promise.all([flushQueue(), flushQueue(), flushQueue()]);
 
@@ -87,7 +87,7 @@ test("sends an item once when flushes overlap", async () => {
 });
 
 test("sends a later item when an earlier one stays queued", async () => {
-  const { database, api, flushQueue } = await setUp();
+  const { database, api, flushQueue } = await createFixture();
   await enqueueFeedback(database, { ...REPORT, text: "Please add a timer" });
   jest.spyOn(api, "createFeedback").mockRejectedValueOnce(NETWORK_ERROR);
 
@@ -97,8 +97,8 @@ test("sends a later item when an earlier one stays queued", async () => {
 });
 
 describe("a failed item", () => {
-  async function setUpFailedItem() {
-    const context = await setUp();
+  async function createFailedItemFixture() {
+    const context = await createFixture();
     context.api.outcome = "client-error";
     await context.flushQueue();
     context.api.outcome = "success";
@@ -106,7 +106,7 @@ describe("a failed item", () => {
   }
 
   test("is not retried", async () => {
-    const { api, flushQueue } = await setUpFailedItem();
+    const { api, flushQueue } = await createFailedItemFixture();
 
     await flushQueue();
 
@@ -114,7 +114,7 @@ describe("a failed item", () => {
   });
 
   test("is replaced by its edited report", async () => {
-    const { database, flushQueue } = await setUpFailedItem();
+    const { database, flushQueue } = await createFailedItemFixture();
     const [failedItem] = await listFeedback(database);
 
     await enqueueFeedback(database, { ...REPORT, text: "The pie chart is blank" }, failedItem.id);

@@ -6,7 +6,7 @@ test.each([
   ["1/3", "tsp", 1, "1/2"],
   ["1/3", "tsp", -1, "1/4"],
   ["0", "piece", 1, "1"],
-])("moves %s %s in direction %i to %s", (amount, unit, direction, expected) => {
+])("steps from %s %s in direction %i to %s", (amount, unit, direction, expected) => {
   expect(findAdjacentAmount(amount, unit, direction)).toBe(expected);
 });
 

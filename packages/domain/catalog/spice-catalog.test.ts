@@ -18,7 +18,7 @@ test("finds nothing for part of a name", () => {
   expect(findCatalogSpice("turm")).toBeUndefined();
 });
 
-test("gives no name to two spices", () => {
+test("has no name that two spices share", () => {
   const sharedNames = SPICE_CATALOG.flatMap((spice) =>
     [spice.name, ...spice.otherNames].filter((name) => findCatalogSpice(name) !== spice),
   );

@@ -7,7 +7,7 @@ test.each([
   ["Cumin", "#A8672F"],
   ["Cumin seeds", "#8A6A3F"],
   ["Cardamom", "#8DB36B"],
-])("colours %s %s", (name, expectedColor) => {
+])("maps %s to the colour %s", (name, expectedColor) => {
   expect(getSpiceColor(name)).toBe(expectedColor);
 });
 

@@ -2,7 +2,7 @@ import { fromCalendarDate, moveToCalendarDate, toCalendarDate } from "./calendar
 
 const now = Date.parse("2027-01-10T09:00");
 
-test.each(["2027-01-08T00:00", "2027-01-08T23:59"])("takes the local date of %s", (time) => {
+test.each(["2027-01-08T00:00", "2027-01-08T23:59"])("returns the local date of %s", (time) => {
   expect(toCalendarDate(Date.parse(time))).toBe("2027-01-08");
 });
 

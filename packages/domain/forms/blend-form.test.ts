@@ -37,7 +37,7 @@ test.each([
   });
 });
 
-test("gives back an unedited recipe", () => {
+test("round-trips an unedited recipe", () => {
   const recipe = { ...buildRecipe({ saltPercent: "133/100" }), name: "Keema" };
   expect(blendFormSchema.parse(toBlendFormValues(recipe))).toEqual(recipe);
 });
@@ -56,7 +56,7 @@ test("previews no salt for an invalid percentage", () => {
   expect(previewSalt({ saltPercent: "8", ingredients: [buildIngredientLine()] })).toBeNull();
 });
 
-test("sees no change in another spelling of the same percentage", () => {
+test("detects no change in another spelling of the same percentage", () => {
   expect(hasFormChanges({ ...values, saltPercent: ",80" }, values)).toBe(false);
 });
 

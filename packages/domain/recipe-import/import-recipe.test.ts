@@ -61,7 +61,7 @@ describe("without headings", () => {
     expect(listKinds(["4 eggs", "1. Eggs go in for 8 min"])).toEqual(["ingredient", "step"]);
   });
 
-  test("does not take a long item that ends in a period for a step", () => {
+  test("does not classify a long item that ends in a period as a step", () => {
     expect(listKinds(["4 eggs", "Cumin powder - 1 and a half tsp."])).toEqual([
       "ingredient",
       "spice",
@@ -76,7 +76,7 @@ describe("without headings", () => {
     ]);
   });
 
-  test("does not take a title for a tempering heading", () => {
+  test("does not classify a title as a tempering heading", () => {
     const recipe = buildImportedRecipe(getReview(["Dal tadka", "1 tsp turmeric"]));
     expect(recipe).toMatchObject({ name: "Dal tadka", spices: [{ phase: "powder" }] });
   });
@@ -94,11 +94,11 @@ test.each([
   expect(listKinds(["Ingredients", line])).toEqual(["heading", "notImported"]);
 });
 
-test("does not take a short step for a cooking time", () => {
+test("does not classify a short step as a cooking time", () => {
   expect(listKinds(["Method", "Cook 5 minutes"])).toEqual(["heading", "step"]);
 });
 
-test("does not take a listed spice that starts with a verb for a step", () => {
+test("does not classify a listed spice that starts with a verb as a step", () => {
   expect(listKinds(["Ingredients", "Roast cumin powder - 1 tsp", "Method"])[1]).toBe("spice");
 });
 

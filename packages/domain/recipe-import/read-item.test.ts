@@ -97,7 +97,7 @@ describe("an ingredient line", () => {
     expect(importLine(line)).toMatchObject({ kind: "ingredient", line: { name, grams } });
   });
 
-  test("says when its weight is an estimate", () => {
+  test("marks an estimated weight", () => {
     expect(importLine("Two onions").estimateText).toBe("2 onions ≈ 300 g");
   });
 

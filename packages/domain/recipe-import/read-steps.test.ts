@@ -17,11 +17,11 @@ test.each([
   ["Simmer for 10 minutes. It can be made 2 hours ahead.", 10],
   ["Soak for 12 hours.", null],
   ["Add 2 minced chillies and fry for 30 seconds.", null],
-])("times %j at %j minutes", (text, minutes) => {
+])("parses the duration of %j as %j minutes", (text, minutes) => {
   expect(readSteps(text)).toEqual([{ text, minutes }]);
 });
 
-test("splits a long step between sentences and times each part", () => {
+test("splits a long step between sentences and parses the duration of each part", () => {
   const firstPart = `Fry for 5 minutes. ${"Keep stirring. ".repeat(18)}`.trim();
   expect(readSteps(`${firstPart} Simmer for 20 minutes.`)).toEqual([
     { text: firstPart, minutes: 5 },

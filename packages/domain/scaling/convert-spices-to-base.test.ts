@@ -3,12 +3,12 @@ import { buildRecipe, buildSpiceAdjustment } from "../test/builders";
 import { convertSpicesToBase } from "./convert-spices-to-base";
 import { scaleRecipe } from "./scale-recipe";
 
-it("inverts scaling without its rounding", () => {
+test("inverts scaling without its rounding", () => {
   const snapshot = scaleRecipe(buildRecipe({ baseServings: 3 }), 1);
   expect(convertSpicesToBase(snapshot)).toMatchObject([{ amount: "1", unit: "tsp" }]);
 });
 
-it("converts an adjusted amount", () => {
+test("converts an adjusted amount", () => {
   const adjustments = [buildSpiceAdjustment(0, { amount: "3" })];
   const recipe = applyAdjustments(scaleRecipe(buildRecipe(), 4), adjustments);
   expect(convertSpicesToBase(recipe)).toMatchObject([{ amount: "3/2", unit: "tsp" }]);

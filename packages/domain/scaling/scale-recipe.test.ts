@@ -71,7 +71,7 @@ test("never shows an amount as zero", () => {
   );
 });
 
-test("always gives a snapshot that survives JSON and validation", () => {
+test("returns a snapshot that round-trips through JSON and its schema", () => {
   fc.assert(
     fc.property(recipeArbitrary, servingsArbitrary, (recipe, servings) => {
       const snapshot = scaleRecipe(recipe, servings);

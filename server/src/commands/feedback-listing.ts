@@ -38,7 +38,7 @@ function escapeControlCharacters(text: string): string {
   );
 }
 
-/** The text is indented, so that no line of it can pass for the heading of another report. */
+/** The text is indented, so that no line of it can be mistaken for the heading of another report. */
 function formatFeedback({ createdAt, category, appVersion, installId, text }: Feedback): string {
   const heading = `${createdAt.toISOString()}  ${category}  version ${appVersion ?? "-"}  install ${installId}`;
   const textLines = text.split(/\r?\n/).map((line) => `    ${line}`);

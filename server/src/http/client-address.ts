@@ -11,7 +11,7 @@ function removePort(address: string): string {
   return address.replace(/^(?:\[(.+)\]|([\d.]+))(?::\d+)?$/, "$1$2");
 }
 
-/** An IPv6 subscriber controls a whole /64, so the network stands for the client. */
+/** An IPv6 subscriber controls a whole /64, so that prefix identifies the client. */
 function normalizeAddress(address: string): string {
   if (!isIPv6(address)) return address;
   const parsed = ipaddr.IPv6.parse(address.replace(ZONE_INDEX_PATTERN, ""));

@@ -28,7 +28,7 @@ function convertToApiError(error: unknown): ApiError {
     .otherwise(() => new ApiError("internal_error", "Internal server error"));
 }
 
-/** Gives every failure the documented body, and logs those that the operator must look into. */
+/** Gives every failure the documented body, and logs each 5xx other than `rate_limited`. */
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (err, context) => {
     const { code, message, status } = convertToApiError(err);

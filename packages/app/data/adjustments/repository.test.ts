@@ -18,12 +18,12 @@ async function createAdjustedLog(adjustments) {
   return { database, log: await findLogContent(database, logId) };
 }
 
-it("leaves the snapshot unchanged", async () => {
+test("leaves the snapshot unchanged", async () => {
   const { log } = await createAdjustedLog([adjustSpice(0, { amount: "3" })]);
   expect(log.snapshot.spices).toMatchObject([{ amount: "1" }]);
 });
 
-it("keeps only the latest adjustment of each line and of the salt", async () => {
+test("keeps only the latest adjustment of each line and of the salt", async () => {
   const { log } = await createAdjustedLog([
     adjustSpice(0, { amount: "2" }),
     { target: "ingredient", lineIndex: 0, line: null },
@@ -38,7 +38,7 @@ it("keeps only the latest adjustment of each line and of the salt", async () => 
   ]);
 });
 
-it("edits an added line by id and keeps its position", async () => {
+test("edits an added line by id and keeps its position", async () => {
   const { log } = await createAdjustedLog([
     adjustSpice(null, { name: "Clove" }, "added"),
     adjustSpice(null, { name: "Mace" }),
@@ -47,7 +47,7 @@ it("edits an added line by id and keeps its position", async () => {
   expect(log.adjustments.map(({ line }) => line.name)).toEqual(["Ajwain", "Mace"]);
 });
 
-it("makes an added spice searchable until it is undone", async () => {
+test("makes an added spice searchable until it is undone", async () => {
   const { database, log } = await createAdjustedLog([adjustSpice(null, { name: "Mace" }, "added")]);
   expect((await listLogs(database, { search: "mace" })).items).toHaveLength(1);
   await deleteAdjustment(database, log.id, "added");

@@ -14,7 +14,7 @@ async function createHistory() {
   return { database, blendId: blend.blendId, version, earlierId, laterId };
 }
 
-it("lists a blend's cooks oldest first, omitting unrated axes", async () => {
+test("lists a blend's cooks oldest first, omitting unrated axes", async () => {
   const { database, blendId, earlierId, laterId } = await createHistory();
   expect((await findBlendHistory(database, blendId)).cooks).toEqual([
     { id: earlierId, cookNumber: 1, cookedAt: 1, versionNumber: 1, ratings: {} },
@@ -22,7 +22,7 @@ it("lists a blend's cooks oldest first, omitting unrated axes", async () => {
   ]);
 });
 
-it("reports whether the best log has adjustments", async () => {
+test("reports whether the best log has adjustments", async () => {
   const { database, blendId, version, laterId } = await createHistory();
   const adjustments = [{ target: "salt", saltGrams: "5" }];
   const adjustedId = await seedCookLog(database, version, { adjustments });
@@ -33,18 +33,18 @@ it("reports whether the best log has adjustments", async () => {
   expect(await findBlendHistory(database, blendId)).toMatchObject({ isBestLogAdjusted: true });
 });
 
-it("diffs two logs in the requested direction", async () => {
+test("diffs two logs in the requested direction", async () => {
   const { database, earlierId, laterId } = await createHistory();
   const { changes } = await findLogDiff(database, laterId, earlierId);
   expect(changes[0]).toEqual({ kind: "servings", previous: 4, current: 2 });
 });
 
-it("returns no diff for an unknown log", async () => {
+test("returns no diff for an unknown log", async () => {
   const { database, laterId } = await createHistory();
   expect(await findLogDiff(database, "unknown", laterId)).toBeNull();
 });
 
-it("diffs a version against the preceding version that still exists", async () => {
+test("diffs a version against the preceding version that still exists", async () => {
   const { database, blendId } = await createHistory();
   const deletedVersion = await seedVersion(database, { blendId }, { baseServings: 6 });
   await seedVersion(database, { blendId }, { baseServings: 8 });
@@ -60,7 +60,7 @@ it("diffs a version against the preceding version that still exists", async () =
   expect(items[0].diff.changes[0]).toEqual({ kind: "servings", previous: 4, current: 8 });
 });
 
-it("diffs versions across a page boundary", async () => {
+test("diffs versions across a page boundary", async () => {
   const { database, blendId } = await createHistory();
   for (let number = 3; number <= 14; number++) await seedVersion(database, { blendId });
 

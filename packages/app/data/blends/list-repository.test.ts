@@ -7,7 +7,7 @@ import { setBlendArchived } from "./repository";
 const listNames = async (database, search = "") =>
   (await listBlends(database, search)).items.map((item) => item.name);
 
-it("returns a blend with its latest version, log count and last cook", async () => {
+test("returns a blend with its latest version, log count and last cook", async () => {
   const database = await createTestDatabase();
   const blend = await seedBlend(database);
   const spices = [buildSpiceLine({ name: "Turmeric" }), buildSpiceLine({ name: "Chilli" })];
@@ -26,7 +26,7 @@ it("returns a blend with its latest version, log count and last cook", async () 
   });
 });
 
-it("orders by last cook or creation, with archived blends at the end", async () => {
+test("orders by last cook or creation, with archived blends at the end", async () => {
   const database = await createTestDatabase();
   await seedCookLog(database, await seedBlend(database, { name: "Older" }), { cookedAt: 1 });
   await seedCookLog(database, await seedBlend(database, { name: "Newer" }), { cookedAt: 2 });
@@ -35,7 +35,7 @@ it("orders by last cook or creation, with archived blends at the end", async () 
   expect(await listNames(database)).toEqual(["Just created", "Newer", "Older", "Archived"]);
 });
 
-it("pages through equal dates and into the archived blends without a gap or repeat", async () => {
+test("pages through equal dates and into the archived blends without a gap or repeat", async () => {
   const database = await createTestDatabase();
   for (let index = 0; index < 30; index++) {
     const blend = await seedBlend(database);
@@ -52,7 +52,7 @@ it("pages through equal dates and into the archived blends without a gap or repe
   expect(third.nextCursor).toBeNull();
 });
 
-it.each([
+test.each([
   ["%", ["100% heat"]],
   ["_", ["dal_2"]],
   ["  ЗИРА ", ["Зира и рис"]],
@@ -67,7 +67,7 @@ it.each([
   expect(await listNames(database, search)).toEqual(expectedNames);
 });
 
-it("counts archived blends and their logs in the totals", async () => {
+test("counts archived blends and their logs in the totals", async () => {
   const database = await createTestDatabase();
   const blend = await seedBlend(database);
   await seedBlend(database);

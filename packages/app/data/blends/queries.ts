@@ -49,11 +49,11 @@ export function useSetBlendArchived(blendId: string) {
 }
 
 export function useDeleteBlend(blendId: string) {
-  const cleanUp = useLogCleanup();
+  const releaseLogResources = useLogCleanup();
   return useDatabaseMutation({
     affectedKey: NOTEBOOK_KEY,
     errorMessage: "Couldn't delete the blend.",
-    write: async (database) => cleanUp(await deleteBlend(database, blendId)),
+    write: async (database) => releaseLogResources(await deleteBlend(database, blendId)),
   });
 }
 

@@ -24,11 +24,11 @@ async function createFixture() {
 }
 
 describe("findBlend", () => {
-  it("returns null for an unknown id", async () => {
+  test("returns null for an unknown id", async () => {
     expect(await findBlend(await createTestDatabase(), "unknown")).toBeNull();
   });
 
-  it("lists versions newest first with their log counts", async () => {
+  test("lists versions newest first with their log counts", async () => {
     const { database, blend, readBlend } = await createFixture();
     await seedCookLogs(database, blend, 2);
     await seedCookLog(database, await seedVersion(database, blend));
@@ -42,7 +42,7 @@ describe("findBlend", () => {
     });
   });
 
-  it("returns the requested version, or the latest if it does not exist", async () => {
+  test("returns the requested version, or the latest if it does not exist", async () => {
     const { database, blend, readBlend } = await createFixture();
     await seedVersion(database, blend);
     expect((await readBlend(blend.versionId)).version.number).toBe(1);
@@ -51,7 +51,7 @@ describe("findBlend", () => {
 });
 
 describe("the best log", () => {
-  it("replaces the earlier best", async () => {
+  test("replaces the earlier best", async () => {
     const { database, blend, readBlend } = await createFixture();
     await setBestLog(database, await seedCookLog(database, blend), true);
     const overrides = { cookedAt: 5, servings: 4, photoPaths: ["b.jpg", "a.jpg"] };
@@ -67,7 +67,7 @@ describe("the best log", () => {
     });
   });
 
-  it.each([
+  test.each([
     ["unmarked", (database, logId) => setBestLog(database, logId, false)],
     ["deleted", deleteLog],
   ])("is cleared when it is %s", async (_case, clear) => {
@@ -82,13 +82,13 @@ describe("the best log", () => {
 });
 
 describe("deleteVersion", () => {
-  it("refuses the only version", async () => {
+  test("refuses the only version", async () => {
     const { database, blend, readBlend } = await createFixture();
     await expect(deleteVersion(database, blend.versionId)).rejects.toThrow("only version");
     expect((await readBlend()).version.recipe.spices).toHaveLength(1);
   });
 
-  it("refuses a version that has a log", async () => {
+  test("refuses a version that has a log", async () => {
     const { database, blend } = await createFixture();
     await seedCookLog(database, blend);
     await seedVersion(database, blend);
@@ -99,7 +99,7 @@ describe("deleteVersion", () => {
 });
 
 describe("deleteBlend", () => {
-  it("deletes every row of the blend and none of another", async () => {
+  test("deletes every row of the blend and none of another", async () => {
     const { connection, database, blend: keptBlend } = await createFixture();
     await seedCookLog(database, keptBlend, { photoPaths: ["kept.jpg"] });
     const expectedRows = await dumpTables(connection);
@@ -122,7 +122,7 @@ describe("deleteBlend", () => {
     expect(await dumpTables(connection)).toEqual(expectedRows);
   });
 
-  it("returns the log ids and photo paths of that blend only", async () => {
+  test("returns the log ids and photo paths of that blend only", async () => {
     const { database, blend } = await createFixture();
     const logId = await seedCookLog(database, blend, { photoPaths: ["a.jpg", "b.jpg"] });
     await seedCookLog(database, await seedBlend(database), { photoPaths: ["kept.jpg"] });

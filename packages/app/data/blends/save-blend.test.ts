@@ -46,7 +46,7 @@ async function createFixture() {
 }
 
 describe("a new blend", () => {
-  it("reads back with exact amounts and its lines in order", async () => {
+  test("reads back with exact amounts and its lines in order", async () => {
     const database = await createTestDatabase();
     const recipe = {
       baseServings: 3,
@@ -65,7 +65,7 @@ describe("a new blend", () => {
     expect((await findVersion(database, versionId)).recipe).toEqual(recipe);
   });
 
-  it("holds 100 lines in each list", async () => {
+  test("holds 100 lines in each list", async () => {
     const database = await createTestDatabase();
     const { versionId } = await seedBlend(database, {
       spices: Array(100).fill(buildSpiceLine()),
@@ -76,12 +76,12 @@ describe("a new blend", () => {
     expect([spices.length, ingredients.length, steps.length]).toEqual([100, 100, 100]);
   });
 
-  it("is rejected without a spice", async () => {
+  test("is rejected without a spice", async () => {
     const database = await createTestDatabase();
     await expect(seedBlend(database, { spices: [] })).rejects.toThrow("spices");
   });
 
-  it("is created once by a double tap", async () => {
+  test("is created once by a double tap", async () => {
     const database = await createTestDatabase();
     const input = { target: { kind: "new" }, recipe: buildNamedRecipe() };
     const [first, second] = await Promise.all([
@@ -94,13 +94,13 @@ describe("a new blend", () => {
 });
 
 describe("an edit", () => {
-  it("overwrites a version that has no logs", async () => {
+  test("overwrites a version that has no logs", async () => {
     const { saveEdit, readCuminByVersion } = await createFixture();
     await saveEdit(MORE_CUMIN);
     expect(await readCuminByVersion()).toEqual({ 1: "3/2" });
   });
 
-  it("appends a version after a cook and leaves the log as it was", async () => {
+  test("appends a version after a cook and leaves the log as it was", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     const logId = await seedCookLog(database, blend);
     await saveEdit(MORE_CUMIN);
@@ -108,13 +108,13 @@ describe("an edit", () => {
     expect((await findLog(database, logId)).snapshot.spices[0].amount).toBe("1");
   });
 
-  it("appends a version when a cook starts at the same moment", async () => {
+  test("appends a version when a cook starts concurrently", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     await Promise.all([startCook(database, { ...blend, servings: 2 }), saveEdit(MORE_CUMIN)]);
     expect(await readCuminByVersion()).toEqual({ 1: "1", 2: "3/2" });
   });
 
-  it("of locked version 1 beside version 2 creates version 3", async () => {
+  test("of locked version 1 beside version 2 creates version 3", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     await seedCookLog(database, blend);
     await seedVersion(database, blend, { spices: [buildSpiceLine({ amount: "2" })] });
@@ -122,14 +122,14 @@ describe("an edit", () => {
     expect(await readCuminByVersion()).toEqual({ 1: "1", 2: "2", 3: "3/2" });
   });
 
-  it("overwrites a version again once its last log is deleted", async () => {
+  test("overwrites a version again once its last log is deleted", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     await deleteLog(database, await seedCookLog(database, blend));
     await saveEdit(MORE_CUMIN);
     expect(await readCuminByVersion()).toEqual({ 1: "3/2" });
   });
 
-  it("appends a version if the edited one was deleted meanwhile", async () => {
+  test("appends a version if the edited one was deleted meanwhile", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     await seedVersion(database, blend);
     await deleteVersion(database, blend.versionId);
@@ -137,7 +137,7 @@ describe("an edit", () => {
     expect(await readCuminByVersion()).toEqual({ 2: "1", 3: "3/2" });
   });
 
-  it("creates no version when only the name changes", async () => {
+  test("creates no version when only the name changes", async () => {
     const { database, blend, saveEdit } = await createFixture();
     await seedCookLog(database, blend);
     await saveEdit({ name: "Sunday curry" });
@@ -147,7 +147,7 @@ describe("an edit", () => {
     });
   });
 
-  it("appends one version on a double tap", async () => {
+  test("appends one version on a double tap", async () => {
     const { database, blend, saveEdit, readCuminByVersion } = await createFixture();
     await seedCookLog(database, blend);
     await Promise.all([saveEdit(MORE_CUMIN, "key"), saveEdit(MORE_CUMIN, "key")]);
@@ -156,20 +156,20 @@ describe("an edit", () => {
 });
 
 describe("an improvement", () => {
-  it("is stored even when unchanged, and refers to its log", async () => {
+  test("is stored even when unchanged, and refers to its log", async () => {
     const { database, blend, saveImprovement } = await createFixture();
     const logId = await seedCookLog(database, blend);
     const { versionId } = await saveImprovement(logId);
     expect(await findVersion(database, versionId)).toMatchObject({ number: 2, parentLogId: logId });
   });
 
-  it("is stored without a parent if its log was deleted meanwhile", async () => {
+  test("is stored without a parent if its log was deleted meanwhile", async () => {
     const { database, saveImprovement } = await createFixture();
     const { versionId } = await saveImprovement("deleted-log-id");
     expect(await findVersion(database, versionId)).toMatchObject({ number: 2, parentLogId: null });
   });
 
-  it("loses only its parent when the log is deleted later", async () => {
+  test("loses only its parent when the log is deleted later", async () => {
     const { database, blend, saveImprovement } = await createFixture();
     const logId = await seedCookLog(database, blend);
     const { versionId } = await saveImprovement(logId);
@@ -188,7 +188,7 @@ describe("at the version limit", () => {
     return { ...fixture, logId, secondVersion };
   }
 
-  it("refuses a fourth version together with its new name", async () => {
+  test("refuses a fourth version together with its new name", async () => {
     const { database, blend, saveEdit } = await createLimitFixture();
     await expect(saveEdit({ ...MORE_CUMIN, name: "Renamed" })).rejects.toMatchObject({
       limit: "versions",
@@ -196,28 +196,28 @@ describe("at the version limit", () => {
     expect((await findBlend(database, blend.blendId)).name).toBe("Weeknight curry");
   });
 
-  it("refuses an improvement", async () => {
+  test("refuses an improvement", async () => {
     const { saveImprovement, logId } = await createLimitFixture();
     await expect(saveImprovement(logId)).rejects.toThrow(LimitReachedError);
   });
 
-  it("allows a rename", async () => {
+  test("allows a rename", async () => {
     const { saveEdit } = await createLimitFixture();
     expect((await saveEdit({ name: "Renamed" })).versionNumber).toBe(1);
   });
 
-  it("allows another blend", async () => {
+  test("allows another blend", async () => {
     const { database } = await createLimitFixture();
     expect((await seedBlend(database)).versionNumber).toBe(1);
   });
 
-  it("allows a fourth version with Pro", async () => {
+  test("allows a fourth version with Pro", async () => {
     const { database, saveEdit } = await createLimitFixture();
     await seedPro(database);
     expect((await saveEdit(MORE_CUMIN)).versionNumber).toBe(4);
   });
 
-  it("frees a slot when a version is deleted, without renumbering", async () => {
+  test("frees a slot when a version is deleted, without renumbering", async () => {
     const { database, secondVersion, saveEdit, readCuminByVersion } = await createLimitFixture();
     await deleteVersion(database, secondVersion.versionId);
     await saveEdit(MORE_CUMIN);

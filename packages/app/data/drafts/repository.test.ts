@@ -8,7 +8,7 @@ const buildDraft = (overrides, target = { kind: "new" }) => ({
   formValues: { ...NEW_BLEND_FORM_VALUES, ...overrides },
 });
 
-it("keeps the latest draft, including text that is not valid yet", async () => {
+test("keeps the latest draft, including text that is not valid yet", async () => {
   const database = await createTestDatabase();
   await saveDraft(database, buildDraft({ name: "D" }));
   await saveDraft(database, buildDraft({ name: "Dal ", saltPercent: "0," }));
@@ -18,7 +18,7 @@ it("keeps the latest draft, including text that is not valid yet", async () => {
   });
 });
 
-it("deletes only the saved blend's draft on save", async () => {
+test("deletes only the saved blend's draft on save", async () => {
   const database = await createTestDatabase();
   const { blendId, versionId } = await seedBlend(database);
   const editDraft = buildDraft({ name: "Edited" }, { kind: "edit", blendId, versionId });
@@ -30,7 +30,7 @@ it("deletes only the saved blend's draft on save", async () => {
   expect(await findDraft(database, blendId)).toMatchObject(editDraft);
 });
 
-it("returns null for a draft that does not have the shape of the form", async () => {
+test("returns null for a draft that does not have the shape of the form", async () => {
   const database = await createTestDatabase();
   await saveDraft(database, buildDraft({ spices: "cumin" }));
   expect(await findDraft(database, null)).toBeNull();

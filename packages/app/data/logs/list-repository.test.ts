@@ -19,7 +19,7 @@ async function createFixture() {
 }
 
 describe("listLogs", () => {
-  it("returns each log with its photos, marks and changes", async () => {
+  test("returns each log with its photos, marks and changes", async () => {
     const { database, dal } = await createFixture();
     const logId = await seedCookLog(database, dal, { servings: 4, photoPaths: ["b.jpg", "a.jpg"] });
     await setBestLog(database, logId, true);
@@ -37,7 +37,7 @@ describe("listLogs", () => {
     ]);
   });
 
-  it("pages through logs with an equal date, newest insertion first", async () => {
+  test("pages through logs with an equal date, newest insertion first", async () => {
     const database = await createTestDatabase();
     const logIds = await seedCookLogs(database, await seedBlend(database), 24, { cookedAt: 1 });
     const first = await listLogs(database);
@@ -46,7 +46,7 @@ describe("listLogs", () => {
     expect(second.nextCursor).toBeNull();
   });
 
-  it("compares with a previous log that is not in the result", async () => {
+  test("compares with a previous log that is not in the result", async () => {
     const { database, dal } = await createFixture();
     await seedCookLog(database, dal, { note: "perfect" });
     expect((await listLogs(database, { search: "perfect" })).items).toMatchObject([
@@ -54,12 +54,12 @@ describe("listLogs", () => {
     ]);
   });
 
-  it("filters by blend", async () => {
+  test("filters by blend", async () => {
     const { dal, listNames } = await createFixture();
     expect(await listNames({ blendId: dal.blendId })).toEqual(["Tadka dal"]);
   });
 
-  it.each([
+  test.each([
     ["  ", ["Keema", "Tadka dal"]],
     ["TADKA", ["Tadka dal"]],
     ["less chilli", ["Tadka dal"]],
@@ -73,13 +73,13 @@ describe("listLogs", () => {
     expect(await listNames({ search })).toEqual(expectedNames);
   });
 
-  it("accepts a search of 5,000 words", async () => {
+  test("accepts a search of 5,000 words", async () => {
     const { listNames } = await createFixture();
     expect(await listNames({ search: "dal ".repeat(5_000) })).toEqual(["Tadka dal"]);
   });
 });
 
-it("lists only cooked blends for the filter, most recent first", async () => {
+test("lists only cooked blends for the filter, most recent first", async () => {
   const { database } = await createFixture();
   await seedBlend(database, { name: "Never cooked" });
   expect(await listCookedBlends(database)).toMatchObject([
@@ -88,7 +88,7 @@ it("lists only cooked blends for the filter, most recent first", async () => {
   ]);
 });
 
-it("lists the logs in the cooking state, of all blends or of one", async () => {
+test("lists the logs in the cooking state, of all blends or of one", async () => {
   const { database, dal } = await createFixture();
   expect(await listCookingLogs(database)).toMatchObject([{ blendName: "Keema", cookedAt: 2 }]);
   expect(await listCookingLogs(database, dal.blendId)).toEqual([]);

@@ -119,16 +119,16 @@ export function useSetBestLog(logId: string) {
 }
 
 export function useFinishLog(logId: string) {
-  const cleanUp = useLogCleanup();
+  const releaseLogResources = useLogCleanup();
   return useLogMutation(logId, "Couldn't mark the cook finished.", async (database) => {
     await finishLog(database, logId);
-    await cleanUp({ logIds: [logId] });
+    await releaseLogResources({ logIds: [logId] });
   });
 }
 
 export function useDeleteLog(logId: string) {
-  const cleanUp = useLogCleanup();
+  const releaseLogResources = useLogCleanup();
   return useLogMutation(logId, "Couldn't delete the log.", async (database) =>
-    cleanUp(await deleteLog(database, logId)),
+    releaseLogResources(await deleteLog(database, logId)),
   );
 }

@@ -26,7 +26,7 @@ async function createFixture(logCount = 0) {
 afterEach(() => jest.useRealTimers());
 
 describe("startCook", () => {
-  it("stores a scaled snapshot in the cooking state", async () => {
+  test("stores a scaled snapshot in the cooking state", async () => {
     const { database, cookBlend } = await createFixture();
     expect(await findLog(database, await cookBlend())).toMatchObject({
       status: "cooking",
@@ -38,13 +38,13 @@ describe("startCook", () => {
     });
   });
 
-  it("creates one log on a double tap, also in the last free slot", async () => {
+  test("creates one log on a double tap, also in the last free slot", async () => {
     const { database, cookBlend } = await createFixture(9);
     expect(await Promise.all([cookBlend("key"), cookBlend("key")])).toEqual(["key", "key"]);
     expect(await getUsage(database)).toEqual({ logCount: 10 });
   });
 
-  it("gives the last free slot to one of two concurrent cooks", async () => {
+  test("gives the last free slot to one of two concurrent cooks", async () => {
     const { cookBlend } = await createFixture(9);
     expect(await Promise.allSettled([cookBlend(), cookBlend()])).toMatchObject([
       { status: "fulfilled" },
@@ -52,7 +52,7 @@ describe("startCook", () => {
     ]);
   });
 
-  it("counts the logs of other and archived blends toward the limit", async () => {
+  test("counts the logs of other and archived blends toward the limit", async () => {
     const { database, cookBlend } = await createFixture();
     const otherBlend = await seedBlend(database);
     await seedCookLogs(database, otherBlend, 10);
@@ -60,13 +60,13 @@ describe("startCook", () => {
     await expect(cookBlend()).rejects.toThrow(LimitReachedError);
   });
 
-  it("uses the slot of a deleted log", async () => {
+  test("uses the slot of a deleted log", async () => {
     const { database, logId, cookBlend } = await createFixture(10);
     await deleteLog(database, logId);
     expect(await cookBlend("key")).toBe("key");
   });
 
-  it("keeps logs over the limit when Pro ends, and blocks new ones", async () => {
+  test("keeps logs over the limit when Pro ends, and blocks new ones", async () => {
     const { database, cookBlend } = await createFixture(10);
     await seedPro(database);
     await cookBlend();
@@ -77,11 +77,11 @@ describe("startCook", () => {
 });
 
 describe("findLog", () => {
-  it("returns null for an unknown id", async () => {
+  test("returns null for an unknown id", async () => {
     expect(await findLog(await createTestDatabase(), "unknown")).toBeNull();
   });
 
-  it("orders logs with an equal date by insertion, within their blend", async () => {
+  test("orders logs with an equal date by insertion, within their blend", async () => {
     const { database, blend, logIds } = await createFixture(2);
     await seedCookLog(database, await seedBlend(database), { cookedAt: 100 });
     const logId = await seedCookLog(database, blend, { cookedAt: 100 });
@@ -91,7 +91,7 @@ describe("findLog", () => {
     });
   });
 
-  it("follows an edited date", async () => {
+  test("follows an edited date", async () => {
     const { database, logIds } = await createFixture(3);
     await setCookedAt(database, logIds[2], 50);
     expect((await findLog(database, logIds[0])).previousLog.id).toBe(logIds[2]);
@@ -99,7 +99,7 @@ describe("findLog", () => {
 });
 
 describe("editing a log", () => {
-  it("sets, changes and clears ratings independently", async () => {
+  test("sets, changes and clears ratings independently", async () => {
     const { database, logId } = await createFixture(1);
     await setRating(database, logId, { axis: "heat", value: 2 });
     await setRating(database, logId, { axis: "aroma", value: 3 });
@@ -108,25 +108,25 @@ describe("editing a log", () => {
     expect((await findLog(database, logId)).ratings).toEqual({ aroma: 5 });
   });
 
-  it("keeps a note exactly as typed", async () => {
+  test("keeps a note exactly as typed", async () => {
     const { database, logId } = await createFixture(1);
     await setNote(database, logId, " Less 'chilli'\nnext time 🌶 ");
     expect((await findLog(database, logId)).note).toBe(" Less 'chilli'\nnext time 🌶 ");
   });
 
-  it("rejects a note of more than 2,000 characters", async () => {
+  test("rejects a note of more than 2,000 characters", async () => {
     const { database, logId } = await createFixture(1);
     await expect(setNote(database, logId, "a".repeat(2_001))).rejects.toThrow("2001 characters");
   });
 
-  it("never stores a future date", async () => {
+  test("never stores a future date", async () => {
     jest.useFakeTimers({ now: 5_000 });
     const { database, logId } = await createFixture(1);
     await setCookedAt(database, logId, 9_000);
     expect((await findLog(database, logId)).cookedAt).toBe(5_000);
   });
 
-  it("deletes only that log's timers when it is finished", async () => {
+  test("deletes only that log's timers when it is finished", async () => {
     const { database, cookBlend } = await createFixture();
     for (const logId of [await cookBlend("first"), await cookBlend("second")]) {
       await database.insert(stepTimers).values({ logId, stepIndex: 0, durationMs: 1, endsAt: 1 });
@@ -138,7 +138,7 @@ describe("editing a log", () => {
 });
 
 describe("comparisonResult", () => {
-  it.each([
+  test.each([
     ["better", "an older log is deleted", (database, logIds) => deleteLog(database, logIds[0])],
     [null, "the compared log is deleted", (database, logIds) => deleteLog(database, logIds[1])],
     [null, "another log precedes it", (database, logIds) => setCookedAt(database, logIds[1], 1)],
@@ -152,7 +152,7 @@ describe("comparisonResult", () => {
 });
 
 describe("findLastNote", () => {
-  it("skips later logs whose note is blank", async () => {
+  test("skips later logs whose note is blank", async () => {
     const { database, blend } = await createFixture();
     await seedCookLog(database, blend, { cookedAt: 1, note: "Too sour" });
     const logId = await seedCookLog(database, blend, { cookedAt: 2, note: "Less chilli" });
@@ -164,7 +164,7 @@ describe("findLastNote", () => {
     });
   });
 
-  it("returns null if no log has a note", async () => {
+  test("returns null if no log has a note", async () => {
     const { database, blend } = await createFixture(1);
     expect(await findLastNote(database, blend.blendId)).toBeNull();
   });

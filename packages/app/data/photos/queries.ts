@@ -6,7 +6,7 @@ import { addPhoto, deletePhoto } from "./repository";
 /** Adds picked images in order. A failed copy leaves no row, and a failed insert leaves no file. */
 export function useAddPhotos(logId: string) {
   const { photoStorage } = useServices();
-  const cleanUp = useLogCleanup();
+  const releaseLogResources = useLogCleanup();
 
   return useLogMutation(logId, "Couldn't add the photo.", async (database, _, uris: string[]) => {
     for (const sourceUri of uris) {
@@ -14,7 +14,7 @@ export function useAddPhotos(logId: string) {
       try {
         await addPhoto(database, logId, path);
       } catch (error) {
-        await cleanUp({ photoPaths: [path] });
+        await releaseLogResources({ photoPaths: [path] });
         throw error;
       }
     }
@@ -22,8 +22,8 @@ export function useAddPhotos(logId: string) {
 }
 
 export function useDeletePhoto(logId: string) {
-  const cleanUp = useLogCleanup();
+  const releaseLogResources = useLogCleanup();
   return useLogMutation(logId, "Couldn't remove the photo.", async (database, _, photoId: string) =>
-    cleanUp({ photoPaths: await deletePhoto(database, photoId) }),
+    releaseLogResources({ photoPaths: await deletePhoto(database, photoId) }),
   );
 }

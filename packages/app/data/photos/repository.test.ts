@@ -11,7 +11,7 @@ async function createLogWithPhotos(photoPaths) {
   };
 }
 
-it("refuses a seventh photo, also when two are added concurrently", async () => {
+test("refuses a seventh photo, also when two are added concurrently", async () => {
   const { database, logId } = await createLogWithPhotos(["1", "2", "3", "4", "5"]);
   const results = await Promise.allSettled(
     ["6", "7"].map((path) => addPhoto(database, logId, path)),
@@ -19,7 +19,7 @@ it("refuses a seventh photo, also when two are added concurrently", async () => 
   expect(results.map((result) => result.status)).toEqual(["fulfilled", "rejected"]);
 });
 
-it("deletes one photo and returns its path", async () => {
+test("deletes one photo and returns its path", async () => {
   const { database, logId } = await createLogWithPhotos(["a.jpg", "b.jpg"]);
   const [photo] = (await findLogContent(database, logId)).photos;
   expect(await deletePhoto(database, photo.id)).toEqual(["a.jpg"]);

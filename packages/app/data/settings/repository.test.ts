@@ -1,7 +1,7 @@
 import { createTestDatabase } from "@dabba/app/test/database";
 import { getSettings, updateSettings } from "./repository";
 
-it("returns the defaults on a fresh install", async () => {
+test("returns the defaults on a fresh install", async () => {
   expect(await getSettings(await createTestDatabase())).toEqual({
     guideDone: false,
     pendingHintIds: [],
@@ -11,7 +11,7 @@ it("returns the defaults on a fresh install", async () => {
   });
 });
 
-it("changes only the given settings", async () => {
+test("changes only the given settings", async () => {
   const database = await createTestDatabase();
   await updateSettings(database, { agedDays: 90 });
   await updateSettings(database, { pendingHintIds: ["cook"] });

@@ -13,7 +13,7 @@ import {
 
 const UNOPENED = { inStock: true, openedOn: null, note: null };
 
-it.each([
+test.each([
   ["Garam masala", " garam  MASALA "],
   ["Épazote", "épazote"],
   ["Зира", "зира"],
@@ -27,28 +27,28 @@ it.each([
   expect(await listStock(database)).toMatchObject([{ name: storedName }]);
 });
 
-it("lets an item change the case of its own name", async () => {
+test("lets an item change the case of its own name", async () => {
   const database = await createTestDatabase();
   const id = await seedStockItem(database, { name: "cumin" });
   await saveStockItem(database, { ...UNOPENED, id, name: "Cumin" });
   expect(await listStock(database)).toEqual([{ ...UNOPENED, id, name: "Cumin" }]);
 });
 
-it("keeps the opened date when an item goes out of stock", async () => {
+test("keeps the opened date when an item goes out of stock", async () => {
   const database = await createTestDatabase();
   const id = await seedStockItem(database, { openedOn: "2026-01-01" });
   await updateStockItem(database, { id, inStock: false });
   expect(await listStock(database)).toMatchObject([{ inStock: false, openedOn: "2026-01-01" }]);
 });
 
-it("deletes one item", async () => {
+test("deletes one item", async () => {
   const database = await createTestDatabase();
   await seedStockItem(database, { name: "Mace" });
   await deleteStockItem(database, await seedStockItem(database));
   expect(await listStock(database)).toMatchObject([{ name: "Mace" }]);
 });
 
-it("adds each unregistered name once and leaves registered ones as they are", async () => {
+test("adds each unregistered name once and leaves registered ones as they are", async () => {
   const database = await createTestDatabase();
   await seedStockItem(database, { inStock: false });
   await addStockItems(database, ["CUMIN", "Ajwain", "ajwain"]);
@@ -58,12 +58,12 @@ it("adds each unregistered name once and leaves registered ones as they are", as
   ]);
 });
 
-it("lists the spices of the latest versions of blends that are not archived", async () => {
+test("lists the spices of the latest versions of blends that are not archived", async () => {
   const database = await createTestDatabase();
-  const withSpices = (...names) => ({ spices: names.map((name) => buildSpiceLine({ name })) });
-  const blend = await seedBlend(database, withSpices("Fenugreek"));
-  await seedVersion(database, blend, withSpices("Mace", "Cumin"));
-  await seedBlend(database, withSpices("CUMIN"));
-  await setBlendArchived(database, (await seedBlend(database, withSpices("Clove"))).blendId, true);
+  const buildSpices = (...names) => ({ spices: names.map((name) => buildSpiceLine({ name })) });
+  const blend = await seedBlend(database, buildSpices("Fenugreek"));
+  await seedVersion(database, blend, buildSpices("Mace", "Cumin"));
+  await seedBlend(database, buildSpices("CUMIN"));
+  await setBlendArchived(database, (await seedBlend(database, buildSpices("Clove"))).blendId, true);
   expect(await listBlendSpiceNames(database)).toEqual(["Cumin", "Mace"]);
 });

@@ -18,18 +18,18 @@ async function expectRoundTrip(source) {
   expect(target.photoStorage.files).toEqual(source.photoStorage.files);
 }
 
-it.each([
+test.each([
   ["the sample notebook", buildSampleNotebook],
   ["the edge-case notebook", buildEdgeCaseNotebook],
   [
     "several batches of records",
     () => generateNotebook({ blendCount: 20, logCount: 120, seed: 1 }),
   ],
-])("carries %s to a fresh install unchanged", async (_, buildNotebook) => {
+])("round-trips %s", async (_, buildNotebook) => {
   await expectRoundTrip(await createInstall(buildNotebook()));
 });
 
-it("carries a document that compresses to more than 64 KiB", async () => {
+test("round-trips a document that compresses to more than 64 KiB", async () => {
   const notebook = generateNotebook({ blendCount: 20, logCount: 600, seed: 1, now: 0 });
   const versions = notebook.blends.flatMap((blend) => blend.versions);
   for (const log of versions.flatMap((version) => version.logs)) {
@@ -41,7 +41,7 @@ it("carries a document that compresses to more than 64 KiB", async () => {
   await expectRoundTrip(await createInstall(notebook));
 });
 
-it("carries a blend and a log that are at every input limit", async () => {
+test("round-trips a blend and a log that are at every input limit", async () => {
   const source = await createInstall();
   const buildLines = (buildLine) => Array.from({ length: 100 }, (_, index) => buildLine(index));
   const name = "🌶".repeat(60);
@@ -58,7 +58,7 @@ it("carries a blend and a log that are at every input limit", async () => {
   await expectRoundTrip(source);
 });
 
-it("carries a photo whose bytes contain zip signatures", async () => {
+test("round-trips a photo whose bytes contain zip signatures", async () => {
   const source = await createInstall(buildSampleNotebook());
   const bytes = Uint8Array.of(0x50, 0x4b, 7, 8, 0x50, 0x4b, 3, 4, 0x50, 0x4b, 5, 6);
   source.photoStorage.files.set("photos/1.jpg", bytes);
@@ -66,7 +66,7 @@ it("carries a photo whose bytes contain zip signatures", async () => {
   await expectRoundTrip(source);
 });
 
-it("holds no entitlement, install id or feedback", async () => {
+test("holds no entitlement, install id or feedback", async () => {
   const source = await createInstall(buildSampleNotebook());
   await source.database
     .insert(entitlement)
@@ -80,7 +80,7 @@ it("holds no entitlement, install id or feedback", async () => {
   expect(JSON.stringify(document)).not.toMatch(/private|isPro/);
 });
 
-it("writes each photo to the file before it reads the next", async () => {
+test("writes each photo to the file before it reads the next", async () => {
   const source = await createInstall(buildSampleNotebook());
   const events = [];
   const file = await source.backupFiles.createFile("backup.zip");
@@ -98,7 +98,7 @@ it("writes each photo to the file before it reads the next", async () => {
   expect(events.join(" ")).toBe("read write read write read write read write read write");
 });
 
-it("leaves out and counts a photo whose file is missing", async () => {
+test("leaves out and counts a photo whose file is missing", async () => {
   const source = await createInstall(buildSampleNotebook());
   source.photoStorage.files.delete("photos/2.jpg");
 
@@ -108,7 +108,7 @@ it("leaves out and counts a photo whose file is missing", async () => {
   expect(addedCounts).toMatchObject({ logs: 8, photos: 4 });
 });
 
-it("reports a stored record that a restore would refuse, and still writes the file", async () => {
+test("reports a stored record that a restore would refuse, and still writes the file", async () => {
   const source = await createInstall(buildSampleNotebook());
   await source.database.update(blends).set({ name: "" });
 
@@ -116,7 +116,7 @@ it("reports a stored record that a restore would refuse, and still writes the fi
   expect(source.backupFiles.createdFile.fileName).toMatch(/^dabba-backup-\d{4}-\d\d-\d\d\.zip$/);
 });
 
-it("discards the file if any write to it fails", async () => {
+test("discards the file if any write to it fails", async () => {
   const source = await createInstall(buildSampleNotebook());
 
   // Ends at the first index past the last chunk, where the backup succeeds.

@@ -9,7 +9,7 @@ jest.mock("./archive-format", () => ({
   MAX_BACKUP_PHOTO_COUNT: 4,
 }));
 
-it.each([
+test.each([
   ["document-too-large", () => generateNotebook({ blendCount: 2, logCount: 60, seed: 1 })],
   ["too-many-photos", buildSampleNotebook],
 ])("reports %s at backup time, as a restore does", async (kind, buildNotebook) => {

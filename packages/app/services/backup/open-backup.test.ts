@@ -15,7 +15,7 @@ async function getProblem(bytes) {
   return reason && (reason.problem ?? reason);
 }
 
-it("counts what a valid backup would add, and writes nothing", async () => {
+test("counts what a valid backup would add, and writes nothing", async () => {
   const install = await createInstall();
   const { newCounts } = await install.openFile(await createSampleBackup());
 
@@ -23,18 +23,18 @@ it("counts what a valid backup would add, and writes nothing", async () => {
   expect(await install.dumpState()).toEqual({ tables: {}, files: new Map() });
 });
 
-it("resolves with null if the picker is cancelled", async () => {
+test("resolves with null if the picker is cancelled", async () => {
   expect(await openBackup(await createInstall())).toBeNull();
 });
 
-it("accepts a backup that was extracted and compressed again", async () => {
+test("accepts a backup that was extracted and compressed again", async () => {
   const bytes = await createEditedBackup(({ files }) => {
     files["photos/"] = new Uint8Array();
   });
   expect(await getProblem(bytes)).toBeUndefined();
 });
 
-it("reports a failed read as unreadable, and closes the file", async () => {
+test("reports a failed read as unreadable, and closes the file", async () => {
   const install = await createInstall();
   const bytes = await createSampleBackup();
   const close = jest.fn();
@@ -51,7 +51,7 @@ it("reports a failed read as unreadable, and closes the file", async () => {
   expect(close).toHaveBeenCalledTimes(1);
 });
 
-it.each([
+test.each([
   ["a file that is not a zip", async () => encodeText("%PDF-1.7")],
   ["a zip without the document", () => createZip({ "word/document.xml": encodeText("<w/>") })],
   ["another app's notebook.json", () => createZip({ "notebook.json": encodeText('{"cells":[]}') })],
@@ -59,12 +59,12 @@ it.each([
   expect(await getProblem(await createFile())).toEqual({ kind: "foreign-file" });
 });
 
-it.each([0, 3, 100, 2_000, -100, -22, -1])("refuses a file truncated at byte %i", async (end) => {
+test.each([0, 3, 100, 2_000, -100, -22, -1])("refuses a file truncated at byte %i", async (end) => {
   const bytes = await createSampleBackup();
   expect(await getProblem(bytes.slice(0, end))).toEqual({ kind: "truncated" });
 });
 
-it.each([
+test.each([
   ["a photo", "pixels of dal", 0],
   ["the document", "notebook.json", 500],
 ])("refuses a file with one bit flipped in %s", async (_, marker, offset) => {
@@ -73,7 +73,7 @@ it.each([
   expect(await getProblem(bytes)).toEqual({ kind: "corrupted" });
 });
 
-it("refuses a newer format version, whatever it holds", async () => {
+test("refuses a newer format version, whatever it holds", async () => {
   const bytes = await createZip({
     "notebook.json": encodeText('{"format":"dabba-backup","formatVersion":2}'),
     "videos/1.mp4": encodeText("frames"),
@@ -81,7 +81,7 @@ it("refuses a newer format version, whatever it holds", async () => {
   expect(await getProblem(bytes)).toEqual({ kind: "newer-format" });
 });
 
-it.each(["notes.txt", "../SQLite/dabba.db", "photos/../1.jpg", "photos/unused.jpg"])(
+test.each(["notes.txt", "../SQLite/dabba.db", "photos/../1.jpg", "photos/unused.jpg"])(
   "refuses the entry name %s",
   async (entryName) => {
     const bytes = await createEditedBackup(({ files }) => {
@@ -91,7 +91,7 @@ it.each(["notes.txt", "../SQLite/dabba.db", "photos/../1.jpg", "photos/unused.jp
   },
 );
 
-it("refuses an entry outside the photo directory even if a log refers to it", async () => {
+test("refuses an entry outside the photo directory even if a log refers to it", async () => {
   const bytes = await createEditedBackup(({ document, files }) => {
     document.logs[0].photos.push({ path: "../1.jpg", createdAt: 1 });
     files["../1.jpg"] = encodeText("content");
@@ -99,24 +99,24 @@ it("refuses an entry outside the photo directory even if a log refers to it", as
   expect(await getProblem(bytes)).toEqual({ kind: "unexpected-entry", entryName: "../1.jpg" });
 });
 
-it("refuses a backup that lacks a log's photo", async () => {
+test("refuses a backup that lacks a log's photo", async () => {
   const bytes = await createEditedBackup(({ files }) => delete files["photos/3.jpg"]);
   expect(await getProblem(bytes)).toEqual({ kind: "missing-photo" });
 });
 
-it("refuses a photo above 20 MB", async () => {
+test("refuses a photo above 20 MB", async () => {
   const bytes = await createEditedBackup(({ files }) => {
     files["photos/1.jpg"] = new Uint8Array(20_000_001);
   });
   expect(await getProblem(bytes)).toEqual({ kind: "photo-too-large" });
 });
 
-it("refuses a document that is not JSON", async () => {
+test("refuses a document that is not JSON", async () => {
   const bytes = await createZip({ "notebook.json": encodeText('{"format":"dabba-backup",') });
   expect(await getProblem(bytes)).toEqual({ kind: "invalid-document" });
 });
 
-it.each([
+test.each([
   ["a rating out of range", "tadka-dal-log-1", { ratings: { heat: 6 } }],
   ["a time that no date has", "tadka-dal-log-1", { cookedAt: 9e15 }],
   ["a log without a snapshot", "tadka-dal-log-1", { snapshot: null }],

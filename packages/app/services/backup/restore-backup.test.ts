@@ -63,7 +63,7 @@ async function backUpThenDeleteLog() {
 }
 
 describe("stored records", () => {
-  it("keeps every edit made after the backup", async () => {
+  test("keeps every edit made after the backup", async () => {
     const install = await createInstall(buildSampleNotebook());
     const { database } = install;
     const bytes = await install.backUp();
@@ -81,7 +81,7 @@ describe("stored records", () => {
 });
 
 describe("versions", () => {
-  it("brings back a deleted version with its log, under its own number", async () => {
+  test("restores a deleted version with its log, under its own number", async () => {
     const { database, version, restore } = await backUpThenDeleteLog();
     await seedVersion(database, version, buildCumin("2"));
     await deleteVersion(database, version.versionId);
@@ -94,7 +94,7 @@ describe("versions", () => {
     ]);
   });
 
-  it("gives a version whose number is taken the highest number + 1, in order", async () => {
+  test("gives a version whose number is taken the highest number + 1, in order", async () => {
     const [source, target] = [await createInstall(), await createInstall()];
     const blend = await seedBlend(source.database);
     await target.restoreFile(await source.backUp());
@@ -112,7 +112,7 @@ describe("versions", () => {
     ]);
   });
 
-  it("adds the recipe that a log was cooked with if its version was edited in place", async () => {
+  test("adds the recipe that a log was cooked with if its version was edited in place", async () => {
     const { database, version, restore } = await backUpThenDeleteLog();
     await editVersion(database, version, buildCumin("5"));
 
@@ -124,7 +124,7 @@ describe("versions", () => {
     ]);
   });
 
-  it("reuses that added version if the log is deleted and restored again", async () => {
+  test("reuses that added version if the log is deleted and restored again", async () => {
     const { database, version, logId, restore } = await backUpThenDeleteLog();
     await editVersion(database, version, buildCumin("5"));
     await restore();
@@ -140,13 +140,13 @@ describe("versions", () => {
 });
 
 describe("logs", () => {
-  it("brings back the best mark with its log", async () => {
+  test("restores the best mark with its log", async () => {
     const { database, version, logId, restore } = await backUpThenDeleteLog();
     await restore();
     expect((await findBlend(database, version.blendId)).bestLog.id).toBe(logId);
   });
 
-  it("keeps a best log that was chosen after the backup", async () => {
+  test("keeps a best log that was chosen after the backup", async () => {
     const { database, version, restore } = await backUpThenDeleteLog();
     const laterLogId = await seedCookLog(database, version);
     await setBestLog(database, laterLogId, true);
@@ -156,7 +156,7 @@ describe("logs", () => {
     expect((await findBlend(database, version.blendId)).bestLog.id).toBe(laterLogId);
   });
 
-  it("links a restored version and log to the stored log that they refer to", async () => {
+  test("links a restored version and log to the stored log that they refer to", async () => {
     const install = await createInstall(buildSampleNotebook());
     const { database } = install;
     const bytes = await install.backUp();
@@ -171,7 +171,7 @@ describe("logs", () => {
     expect((await findLog(database, "chicken-curry-log-6")).comparisonResult).toBe("better");
   });
 
-  it("keeps the order of logs with an equal cookedAt", async () => {
+  test("keeps the order of logs with an equal cookedAt", async () => {
     const [source, target] = [await createInstall(), await createInstall()];
     const version = await seedBlend(source.database);
     const logIds = await seedCookLogs(source.database, version, 6, { cookedAt: 1_000 });
@@ -182,7 +182,7 @@ describe("logs", () => {
     expect(logs.map(({ cookNumber }) => cookNumber)).toEqual([1, 2, 3, 4, 5, 6]);
   });
 
-  it("keeps records over the free limits, which then block a new log", async () => {
+  test("keeps records over the free limits, which then block a new log", async () => {
     const [source, target] = [await createInstall(), await createInstall()];
     const version = await seedBlend(source.database);
     for (const amount of ["2", "3", "4"])
@@ -198,7 +198,7 @@ describe("logs", () => {
     );
   });
 
-  it("gives a photo a new path if another log uses its path", async () => {
+  test("gives a photo a new path if another log uses its path", async () => {
     const target = await createInstall();
     const { database, photoStorage } = target;
     await seedCookLog(database, await seedBlend(database), { photoPaths: ["photos/5.jpg"] });
@@ -213,7 +213,7 @@ describe("logs", () => {
 });
 
 describe("stock", () => {
-  it("matches by name, and points every restored line at the stored item", async () => {
+  test("matches by name, and points every restored line at the stored item", async () => {
     const [source, target] = [await createInstall(), await createInstall()];
     const stockId = await seedStockItem(source.database, { name: "Épazote" });
     const version = await seedBlend(source.database, { spices: [buildSpiceLine({ stockId })] });
@@ -232,7 +232,7 @@ describe("stock", () => {
     });
   });
 
-  it("does not duplicate an item that was renamed after the backup", async () => {
+  test("does not duplicate an item that was renamed after the backup", async () => {
     const install = await createInstall();
     const id = await seedStockItem(install.database, { name: "Cumin" });
     const bytes = await install.backUp();

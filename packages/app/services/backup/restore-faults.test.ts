@@ -35,7 +35,7 @@ const FAULTS = {
   },
 };
 
-it.each(Object.entries(FAULTS))("changes no row or file if any %s", async (_, injectFault) => {
+test.each(Object.entries(FAULTS))("changes no row or file if any %s", async (_, injectFault) => {
   const { install, backup } = await prepareRestore();
   const stateBefore = await install.dumpState();
 
@@ -54,7 +54,7 @@ it.each(Object.entries(FAULTS))("changes no row or file if any %s", async (_, in
   }
 });
 
-it("replaces or deletes the photo files that an interrupted restore left", async () => {
+test("replaces or deletes the photo files that an interrupted restore left", async () => {
   const { install, backup } = await prepareRestore();
   const { files } = install.photoStorage;
   files.set("photos/5.jpg", encodeText("partial"));
