@@ -22,6 +22,7 @@ interface ParserState {
   /** The latest heading. */
   heading: string;
   hasName: boolean;
+  hasStepsHeading: boolean;
   /** The sections whose headings are still to come. The start of any other is inferred. */
   laterSections: Section[];
 }
@@ -34,6 +35,7 @@ export function classifyLines(lines: SourceLine[], servingsLineIndex: number): C
     section: "introduction",
     heading: "",
     hasName: false,
+    hasStepsHeading: laterSections.includes("steps"),
     laterSections,
   };
   const classifiedLines: ClassifiedLine[] = [];
@@ -93,7 +95,7 @@ function isStep(
   state: ParserState,
   previousLine?: ClassifiedLine,
 ): boolean {
-  if (isNameFirstItem(text)) return false;
+  if (!state.hasStepsHeading && isNameFirstItem(text)) return false;
   if (state.section === "steps") return !startsWithNumber(text);
   if (state.laterSections.includes("steps")) return startsWithInstruction(text) && isProse(text);
   const startsNumberedList =
@@ -101,10 +103,13 @@ function isStep(
   return startsNumberedList || startsWithInstruction(text) || isProse(text);
 }
 
-/** Detects "Cumin - 1 tsp", as opposed to "Add 1 tsp cumin". */
+/** Detects "Cumin - 1 tsp", but not "Add 1 tsp cumin" or "Oil in a pan, then 1 tsp cumin". */
 function isNameFirstItem(text: string): boolean {
-  const [name] = /^\P{N}{1,40}(?=\p{N})/u.exec(text) ?? [];
-  return !!name && isKnownName(parseItemName(name).name) && isKnownName(parseItem(text).name);
+  const [prefix] = /^\P{N}{1,40}(?=\p{N})/u.exec(text) ?? [];
+  if (!prefix) return false;
+  const { name, note } = parseItemName(prefix);
+  const hasClause = /^[^(]*\w/.test(note);
+  return !hasClause && isKnownName(name) && isKnownName(parseItem(text).name);
 }
 
 /** Detects an ingredient line that is not under an ingredients heading. */

@@ -76,6 +76,12 @@ describe("without headings", () => {
     ]);
   });
 
+  test("keeps a step that starts with an ingredient's name", () => {
+    expect(listKinds(["dal 1 cup", "boil 25 min", "oil in a pan, add 1 tsp cumin"])[2]).toBe(
+      "step",
+    );
+  });
+
   test("does not classify a title as a tempering heading", () => {
     const recipe = buildImportedRecipe(getReview(["Dal tadka", "1 tsp turmeric"]));
     expect(recipe).toMatchObject({ name: "Dal tadka", spices: [{ phase: "powder" }] });
@@ -100,6 +106,14 @@ test("does not classify a short step as a cooking time", () => {
 
 test("does not classify a listed spice that starts with a verb as a step", () => {
   expect(listKinds(["Ingredients", "Roast cumin powder - 1 tsp", "Method"])[1]).toBe("spice");
+});
+
+test("keeps a step that starts with a name and amount under a steps heading", () => {
+  expect(listKinds(["Method", "Oil 2 tbsp, heat it well"])).toEqual(["heading", "step"]);
+});
+
+test("reads the servings at the top of the list", () => {
+  expect(listKinds(["Ingredients", "For 4 people"])).toEqual(["heading", "servings"]);
 });
 
 test("joins an amount to the item on the next line", () => {

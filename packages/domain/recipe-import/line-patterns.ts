@@ -51,7 +51,7 @@ const METADATA = new RegExp(
     "(?:print|pin|save|rate|share)(?: this)?(?: recipe|$)|jump to|advertisement|https?:",
     String.raw`\d+:\d\d\b|follow (?:me|us)\b|subscribe\b`,
     String.raw`[\d.]+ (?:from \d+ |stars?$|ratings?\b|reviews?\b)`,
-    String.raw`[\d -]+(?:$|(?:min|hour|hr|kcal|people|serving|portion)\w*(?: minutes| hours?)?$)`,
+    String.raw`(?:for )?[\d -]+(?:$|(?:min|hour|hr|kcal|people|serving|portion)\w*(?: minutes| hours?)?$)`,
   ].join("|")})`,
   "i",
 );
