@@ -1,6 +1,6 @@
 import { startOfToday } from "date-fns/startOfToday";
 import { createContext, type PropsWithChildren, use, useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { useAppStateChange } from "./use-app-state-change";
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -12,14 +12,10 @@ export function TodayProvider({ children }: PropsWithChildren) {
   const [today, setToday] = useState(getToday);
 
   useEffect(() => {
-    const updateToday = () => setToday(getToday());
-    const interval = setInterval(updateToday, POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener("change", updateToday);
-    return () => {
-      clearInterval(interval);
-      subscription.remove();
-    };
+    const interval = setInterval(() => setToday(getToday()), POLL_INTERVAL_MS);
+    return () => clearInterval(interval);
   }, []);
+  useAppStateChange(() => setToday(getToday()));
 
   return <TodayContext value={today}>{children}</TodayContext>;
 }

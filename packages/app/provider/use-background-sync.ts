@@ -1,7 +1,7 @@
 import { CancelledError, useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect } from "react";
-import { AppState } from "react-native";
 import { useServices } from "./services";
+import { useAppStateChange } from "./use-app-state-change";
 
 const MAX_RETRY_COUNT = 3;
 
@@ -42,15 +42,15 @@ export function useBackgroundSync(name: string, runSync: () => Promise<boolean>)
   useEffect(() => {
     void startSync();
     const removeReconnectListener = connectivity.addReconnectListener(startSync);
-    const appStateSubscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void startSync();
-    });
     return () => {
       removeReconnectListener();
-      appStateSubscription.remove();
       void cancelRetries();
     };
   }, [connectivity, startSync, cancelRetries]);
+
+  useAppStateChange((state) => {
+    if (state === "active") void startSync();
+  });
 
   return startSync;
 }

@@ -1,9 +1,9 @@
 import type { EditorSource } from "@dabba/app/data/drafts/editor-content";
 import { useDeleteDraft, useSaveDraft } from "@dabba/app/data/drafts/queries";
 import { getTargetBlendId } from "@dabba/app/data/drafts/repository";
+import { useAppStateChange } from "@dabba/app/provider/use-app-state-change";
 import { hasFormChanges } from "@dabba/domain/forms/blend-form";
 import { useEffect, useRef } from "react";
-import { AppState } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import type { BlendForm } from "./blend-form";
 
@@ -37,14 +37,14 @@ export function useDraftAutosave(form: BlendForm, { target, baseValues }: Editor
 
     handleChange();
     const unsubscribe = form.subscribe({ formState: { values: true }, callback: handleChange });
-    // The system can end a backgrounded app before the timer fires.
-    const appStateSubscription = AppState.addEventListener("change", scheduleWrite.flush);
     return () => {
       unsubscribe();
-      appStateSubscription.remove();
       scheduleWrite.flush();
     };
   }, [form, baseValues, scheduleWrite]);
+
+  // The system can terminate a backgrounded app before the timer fires.
+  useAppStateChange(scheduleWrite.flush);
 
   return {
     /** Call before the draft is deleted, or a pending write would store it again. */

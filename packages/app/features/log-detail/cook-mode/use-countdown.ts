@@ -1,7 +1,7 @@
+import { useAppStateChange } from "@dabba/app/provider/use-app-state-change";
 import { getRemainingMs, getTimerStatus, type StepTimer } from "@dabba/domain/timers/step-timer";
 import { millisecondsInSecond } from "date-fns/constants";
 import { useEffect, useReducer } from "react";
-import { AppState } from "react-native";
 
 /** Re-renders the caller, and nothing above it, whenever a running timer's second changes. */
 export function useCountdown(timer: StepTimer) {
@@ -20,10 +20,7 @@ export function useCountdown(timer: StepTimer) {
     return () => clearTimeout(timeout);
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", forceRender);
-    return () => subscription.remove();
-  }, []);
+  useAppStateChange(forceRender);
 
   return { status, remainingMs };
 }

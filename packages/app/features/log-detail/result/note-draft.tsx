@@ -1,13 +1,13 @@
 import { useSetNote } from "@dabba/app/data/logs/queries";
+import { useAppStateChange } from "@dabba/app/provider/use-app-state-change";
 import { noteSchema } from "@dabba/domain/model/cook-log";
 import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { useIsFocused, usePreventRemove } from "expo-router";
-import { createContext, type PropsWithChildren, use, useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { createContext, type PropsWithChildren, use, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
 
 const AUTOSAVE_DELAY_MS = 400;
-const AUTOSAVE_MAX_WAIT_MS = 3_000;
+const MAX_AUTOSAVE_DELAY_MS = 3_000;
 
 interface Draft {
   text: string;
@@ -66,17 +66,14 @@ export function NoteDraftProvider({
   }
 
   const scheduleSave = useDebouncedCallback(saveDraft, AUTOSAVE_DELAY_MS, {
-    maxWait: AUTOSAVE_MAX_WAIT_MS,
+    maxWait: MAX_AUTOSAVE_DELAY_MS,
   });
 
-  useEffect(() => {
-    // Timers do not run in the background. Scheduling first also retries a failed write.
-    const subscription = AppState.addEventListener("change", () => {
-      scheduleSave();
-      scheduleSave.flush();
-    });
-    return () => subscription.remove();
-  }, [scheduleSave]);
+  // Timers do not run in the background. Scheduling first also retries a failed write.
+  useAppStateChange(() => {
+    scheduleSave();
+    scheduleSave.flush();
+  });
 
   function changeText(newText: string) {
     setDraft({ text: newText, status: "unsaved" });
