@@ -18,16 +18,19 @@ import type {
 } from "@dabba/domain/backup/document";
 import { type MergePlan, planMerge } from "@dabba/domain/backup/plan-merge";
 import { groupBy } from "@dabba/domain/group-by";
-import { inArray } from "drizzle-orm";
+import { count, inArray } from "drizzle-orm";
 
 export async function countStoredRecords(executor: Executor): Promise<RecordCounts> {
-  return {
-    blends: await executor.$count(blends),
-    versions: await executor.$count(blendVersions),
-    logs: await executor.$count(cookLogs),
-    photos: await executor.$count(logPhotos),
-    stock: await executor.$count(spiceStock),
-  };
+  const [counts] = await executor
+    .select({
+      blends: count(),
+      versions: executor.$count(blendVersions),
+      logs: executor.$count(cookLogs),
+      photos: executor.$count(logPhotos),
+      stock: executor.$count(spiceStock),
+    })
+    .from(blends);
+  return counts ?? { blends: 0, versions: 0, logs: 0, photos: 0, stock: 0 };
 }
 
 /** Reads the whole notebook in one transaction, so that its references are consistent. */

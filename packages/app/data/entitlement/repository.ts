@@ -12,21 +12,16 @@ export interface PurchaseStatus {
 }
 
 /** The first call creates the row, with a new `installId`. */
-export function getEntitlement(database: Database): Promise<Entitlement> {
-  return database.transaction(async (transaction) => {
-    const [storedRow] = await transaction.select().from(entitlement);
-    if (storedRow) return storedRow;
+export async function getEntitlement(database: Database): Promise<Entitlement> {
+  const [storedRow] = await database.select().from(entitlement);
+  if (storedRow) return storedRow;
 
-    const row: Entitlement = {
-      installId: transaction.createId(),
-      isPro: false,
-      purchaseId: null,
-      restoreCode: null,
-      lastCheckedAt: null,
-    };
-    await transaction.insert(entitlement).values(row);
-    return row;
-  });
+  // A concurrent call may have inserted the row since the read.
+  await database
+    .insert(entitlement)
+    .values({ installId: database.createId(), isPro: false })
+    .onConflictDoNothing();
+  return getEntitlement(database);
 }
 
 /** A refund applies only to the stored purchase, so it never revokes Pro that another one paid for. */
