@@ -1,5 +1,4 @@
 import { Button, type ButtonVariant } from "@dabba/ui/elements/button";
-import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { Sheet, SheetBody } from "@dabba/ui/elements/sheet";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
@@ -11,6 +10,7 @@ import {
   useForm,
 } from "react-hook-form";
 import type { z } from "zod";
+import { DiscardDialog } from "./discard-dialog";
 
 /** The props that the owner of a form sheet supplies. Only the owner closes the sheet. */
 export interface FormSheetOptions<Output> {
@@ -54,11 +54,10 @@ export function FormSheet<Values extends FieldValues, Output>(
         <SheetForm {...props} isDirtyRef={isDirtyRef} />
       </Sheet>
       {isConfirming && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Discard what you entered?"
           message="Tap Done to keep it."
-          actions={[{ label: "Discard", variant: "destructive", onPress: onClose }]}
-          cancelLabel="Keep editing"
+          onDiscard={onClose}
           onCancel={() => setIsConfirming(false)}
         />
       )}

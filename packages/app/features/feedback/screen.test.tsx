@@ -87,12 +87,12 @@ describe("form", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue(MESSAGE);
   });
 
-  test("keeps unsent text after Back and Keep writing", async () => {
+  test("keeps unsent text after Back and Keep editing", async () => {
     await openFeedback();
     await fillField("Message", MESSAGE);
 
     await pressButton("Back");
-    await pressButton("Keep writing");
+    await pressButton("Keep editing");
 
     expect(screen.getByLabelText("Message")).toHaveDisplayValue(MESSAGE);
   });

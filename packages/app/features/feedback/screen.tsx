@@ -1,6 +1,6 @@
+import { DiscardDialog } from "@dabba/app/components/discard-dialog";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
 import { Button } from "@dabba/ui/elements/button";
-import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { Notice } from "@dabba/ui/elements/notice";
 import { Screen, ScreenFooter, ScreenFormBody } from "@dabba/ui/elements/screen";
 import { usePreventRemove } from "expo-router";
@@ -54,11 +54,10 @@ export function FeedbackScreen() {
         <Button label="Send" icon={Send} isLoading={form.isSaving} onPress={form.submitForm} />
       </ScreenFooter>
       {discardRequest && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Discard your message?"
           message="What you typed hasn't been sent."
-          actions={[{ label: "Discard", variant: "destructive", onPress: discardText }]}
-          cancelLabel="Keep writing"
+          onDiscard={discardText}
           onCancel={() => setDiscardRequest(null)}
         />
       )}

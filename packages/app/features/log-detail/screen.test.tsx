@@ -168,7 +168,7 @@ describe("note", () => {
     await fillField("Note", "a".repeat(2_001));
 
     await pressButton("Back");
-    await pressButton("Discard changes");
+    await pressButton("Discard");
 
     expect(screen.queryByLabelText("Note")).toBeNull();
     expect((await readLog()).note).toBe("Good");

@@ -1,7 +1,7 @@
+import { DiscardDialog } from "@dabba/app/components/discard-dialog";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
 import type { NamedRecipe } from "@dabba/domain/model/recipe";
 import type { ImportReview } from "@dabba/domain/recipe-import/review";
-import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { usePreventRemove } from "expo-router";
 import { useState } from "react";
 import { PasteStep } from "./paste-step";
@@ -59,11 +59,10 @@ export function RecipeImport({ blendName, replacesLines, onImport, onClose }: Re
         />
       )}
       {isConfirming && (
-        <ConfirmDialog
+        <DiscardDialog
           title={review ? "Discard your corrections?" : "Discard this text?"}
           message="Nothing has been added to the blend yet."
-          actions={[{ label: "Discard", variant: "destructive", onPress: leaveStep }]}
-          cancelLabel="Keep editing"
+          onDiscard={leaveStep}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -1,7 +1,7 @@
+import { DiscardDialog } from "@dabba/app/components/discard-dialog";
 import { useSetNote } from "@dabba/app/data/logs/queries";
 import { useAppStateChange } from "@dabba/app/provider/use-app-state-change";
 import { noteSchema } from "@dabba/domain/model/cook-log";
-import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { useIsFocused, usePreventRemove } from "expo-router";
 import { createContext, type PropsWithChildren, use, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";
@@ -99,17 +99,10 @@ export function NoteDraftProvider({
     >
       {children}
       {blockedNavigation && (
-        <ConfirmDialog
+        <DiscardDialog
           title="Your note isn't saved"
           message={`${validationError ?? "Saving it failed"}. If you leave now, your latest changes to it are lost.`}
-          actions={[
-            {
-              label: "Discard changes",
-              variant: "destructive",
-              onPress: () => leaveScreen(blockedNavigation.repeat),
-            },
-          ]}
-          cancelLabel="Keep editing"
+          onDiscard={() => leaveScreen(blockedNavigation.repeat)}
           onCancel={() => setBlockedNavigation(null)}
         />
       )}
