@@ -1,15 +1,14 @@
 import { GuideHint } from "@dabba/app/components/guide-hint";
 import { QueryContent } from "@dabba/app/components/query-content";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
+import { ServingsStepper } from "@dabba/app/components/servings-stepper";
 import { StepSection } from "@dabba/app/components/step-section";
 import { useBlend } from "@dabba/app/data/blends/queries";
 import type { BlendDetail } from "@dabba/app/data/blends/repository";
 import { CookButton } from "@dabba/app/navigation/cook-button";
-import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { Deferred } from "@dabba/ui/elements/deferred";
 import { Screen, ScreenBody, ScreenFooter } from "@dabba/ui/elements/screen";
-import { Stepper } from "@dabba/ui/elements/stepper";
 import CookingPot from "lucide-react-native/icons/cooking-pot";
 import { memo, useState } from "react";
 import { useWindowDimensions } from "react-native";
@@ -63,14 +62,7 @@ const BlendContent = memo(function BlendContent({ blend }: { blend: BlendDetail 
         </Deferred>
       </ScreenBody>
       <ScreenFooter className="flex-row items-center">
-        <Stepper
-          label="servings"
-          caption={servings === 1 ? "serving" : "servings"}
-          value={servings}
-          min={MIN_SERVINGS}
-          max={MAX_SERVINGS}
-          onChange={setSelectedServings}
-        />
+        <ServingsStepper hasCaption value={servings} onChange={setSelectedServings} />
         <CookButton
           label="Cook with this"
           icon={width >= MIN_WIDTH_FOR_BUTTON_ICON * fontScale ? CookingPot : undefined}

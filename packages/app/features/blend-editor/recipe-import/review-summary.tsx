@@ -1,10 +1,9 @@
-import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
+import { ServingsStepper } from "@dabba/app/components/servings-stepper";
 import type { ImportReview } from "@dabba/domain/recipe-import/review";
 import { SERVINGS_DOUBT_MESSAGES } from "@dabba/domain/recipe-import/review-messages";
 import { Button } from "@dabba/ui/elements/button";
 import { Card } from "@dabba/ui/elements/card";
 import { Notice } from "@dabba/ui/elements/notice";
-import { Stepper } from "@dabba/ui/elements/stepper";
 import { Text } from "@dabba/ui/elements/text";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
@@ -25,13 +24,7 @@ export function ReviewSummary({ review, onConfirmServings }: ReviewSummaryProps)
       ) : null}
       <View className="flex-row items-center gap-3">
         <Text className="flex-1">Serves</Text>
-        <Stepper
-          label="servings"
-          value={servings}
-          min={MIN_SERVINGS}
-          max={MAX_SERVINGS}
-          onChange={onConfirmServings}
-        />
+        <ServingsStepper value={servings} onChange={onConfirmServings} />
       </View>
       {servingsDoubt && (
         <>

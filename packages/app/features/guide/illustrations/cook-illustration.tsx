@@ -1,10 +1,9 @@
 import { LineRow } from "@dabba/app/components/line-row";
+import { ServingsStepper } from "@dabba/app/components/servings-stepper";
 import { formatSaltGrams } from "@dabba/domain/amounts/format-amount";
-import { MAX_SERVINGS, MIN_SERVINGS } from "@dabba/domain/model/recipe";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { Card } from "@dabba/ui/elements/card";
 import { Separator } from "@dabba/ui/elements/separator";
-import { Stepper } from "@dabba/ui/elements/stepper";
 import { useState } from "react";
 import { View } from "react-native";
 import { FIRST_RECIPE } from "./example-recipes";
@@ -18,14 +17,7 @@ export function CookIllustration() {
   return (
     <>
       <Card className="min-w-[200px] self-center rounded-full p-3">
-        <Stepper
-          label="servings"
-          value={servings}
-          onChange={setServings}
-          min={MIN_SERVINGS}
-          max={MAX_SERVINGS}
-          caption={servings === 1 ? "serving" : "servings"}
-        />
+        <ServingsStepper hasCaption value={servings} onChange={setServings} />
       </Card>
       <Card className="py-1">
         <SpiceRows spices={spices.slice(0, rowCount - 1)} />
