@@ -24,11 +24,15 @@ export function diffLines(
 ): LineChange[] {
   const previousGroups = groupBy(previousLines, getLineKey);
   const currentGroups = groupBy(currentLines, getLineKey);
-  const allLines = [...currentLines, ...previousLines];
-  const linesByName = groupBy(allLines, (line) => getNameKey(line.name));
+  const removedGroups = [...previousGroups].filter(([key]) => !currentGroups.has(key));
+  const entries = [...currentGroups, ...removedGroups].map(([key, [line]]) => ({
+    key,
+    line,
+    nameKey: getNameKey(line.name),
+  }));
 
-  return [...groupBy(allLines, getLineKey)].flatMap(([key, [{ target, name, phase }]]) => {
-    const hasOtherPhase = linesByName.get(getNameKey(name))?.some((line) => line.phase !== phase);
+  return entries.flatMap(({ key, nameKey, line: { target, name, phase } }) => {
+    const hasOtherPhase = entries.some((other) => other.nameKey === nameKey && other.key !== key);
     const identity = { target, name, phase: hasOtherPhase ? phase : null };
     return diffGroup(identity, previousGroups.get(key), currentGroups.get(key), options);
   });
