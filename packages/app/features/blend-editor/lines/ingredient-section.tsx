@@ -1,10 +1,10 @@
+import { AddLineButton } from "@dabba/app/components/add-line-button";
 import { IngredientLineSheet } from "@dabba/app/components/line-sheets/ingredient-line-sheet";
 import { Card } from "@dabba/ui/elements/card";
 import { Section } from "@dabba/ui/elements/section";
 import { memo } from "react";
 import { useFieldArray } from "react-hook-form";
 import { SaltExplanation, SaltTotal } from "../salt-preview";
-import { AddLineButton } from "./add-line-button";
 import { INGREDIENT_VIEW } from "./line-views";
 import { ListError } from "./list-error";
 import { SortableLines } from "./sortable-lines";

@@ -1,3 +1,4 @@
+import { AddLineButton } from "@dabba/app/components/add-line-button";
 import { SpiceLineSheet } from "@dabba/app/components/line-sheets/spice-line-sheet";
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
 import { SpiceChart } from "@dabba/app/components/spice-chart";
@@ -8,7 +9,6 @@ import { Card } from "@dabba/ui/elements/card";
 import { Section } from "@dabba/ui/elements/section";
 import { Fragment, memo, useMemo, useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { AddLineButton } from "./add-line-button";
 import { SPICE_VIEW } from "./line-views";
 import { ListError } from "./list-error";
 import { SortableLines } from "./sortable-lines";

@@ -1,9 +1,9 @@
+import { AddLineButton } from "@dabba/app/components/add-line-button";
 import { calculateTotalMinutes, formatMinutes } from "@dabba/domain/recipe/minutes";
 import { Card } from "@dabba/ui/elements/card";
 import { Section } from "@dabba/ui/elements/section";
 import { memo } from "react";
 import { useFieldArray } from "react-hook-form";
-import { AddLineButton } from "./add-line-button";
 import { STEP_VIEW } from "./line-views";
 import { ListError } from "./list-error";
 import { SortableLines } from "./sortable-lines";

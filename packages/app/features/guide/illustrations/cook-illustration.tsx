@@ -1,5 +1,6 @@
 import { LineRow } from "@dabba/app/components/line-row";
 import { ServingsStepper } from "@dabba/app/components/servings-stepper";
+import { SpiceRows } from "@dabba/app/components/spice-rows";
 import { formatSaltGrams } from "@dabba/domain/amounts/format-amount";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { Card } from "@dabba/ui/elements/card";
@@ -7,7 +8,6 @@ import { Separator } from "@dabba/ui/elements/separator";
 import { useState } from "react";
 import { View } from "react-native";
 import { FIRST_RECIPE } from "./example-recipes";
-import { SpiceRows } from "./spice-rows";
 import { useIllustrationSize } from "./use-illustration-size";
 
 export function CookIllustration() {

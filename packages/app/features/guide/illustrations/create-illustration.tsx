@@ -1,11 +1,11 @@
 import { SpiceChart } from "@dabba/app/components/spice-chart";
+import { SpiceRows } from "@dabba/app/components/spice-rows";
 import { formatCount } from "@dabba/domain/format-count";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { Card } from "@dabba/ui/elements/card";
 import { Text } from "@dabba/ui/elements/text";
 import { View } from "react-native";
 import { FIRST_RECIPE } from "./example-recipes";
-import { SpiceRows } from "./spice-rows";
 import { useIllustrationSize } from "./use-illustration-size";
 
 export function CreateIllustration() {

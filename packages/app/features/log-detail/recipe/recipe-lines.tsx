@@ -1,3 +1,4 @@
+import { AddLineButton } from "@dabba/app/components/add-line-button";
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
 import { useDeleteAdjustment } from "@dabba/app/data/adjustments/queries";
 import type { LineCheck } from "@dabba/app/data/cook-progress/queries";
@@ -16,12 +17,10 @@ import {
 } from "@dabba/domain/adjustments/format-row";
 import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "@dabba/domain/scaling/salt";
-import { Button } from "@dabba/ui/elements/button";
 import { Card } from "@dabba/ui/elements/card";
 import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
-import { SeparatedRows } from "@dabba/ui/elements/separator";
-import Plus from "lucide-react-native/icons/plus";
+import { SeparatedRows, Separator } from "@dabba/ui/elements/separator";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { AdjustmentSheet, NEW_LINE_KEYS } from "./adjustment-sheet";
@@ -68,7 +67,9 @@ export const RecipeLines = memo(function RecipeLines({
               </SeparatedRows>
             </View>
           ))}
+          <Separator />
           <AddLineButton
+            className="min-h-[52px]"
             label="Add a spice"
             onPress={() => setEditedLineKey(NEW_LINE_KEYS.spice)}
           />
@@ -87,7 +88,9 @@ export const RecipeLines = memo(function RecipeLines({
                 {...getRowProps(rows.salt)}
               />
             </SeparatedRows>
+            <Separator />
             <AddLineButton
+              className="min-h-[52px]"
               label="Add an ingredient"
               onPress={() => setEditedLineKey(NEW_LINE_KEYS.ingredient)}
             />
@@ -105,14 +108,6 @@ export const RecipeLines = memo(function RecipeLines({
     </>
   );
 });
-
-function AddLineButton(props: { label: string; onPress: () => void }) {
-  return (
-    <View className="border-border border-t">
-      <Button icon={Plus} variant="ghost" className="justify-start px-0" {...props} />
-    </View>
-  );
-}
 
 function formatSaltCaption({ snapshot, adjustments }: CookLog): string {
   const recipe = applyAdjustments(snapshot, adjustments);

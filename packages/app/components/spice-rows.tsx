@@ -1,18 +1,18 @@
-import { LineRow } from "@dabba/app/components/line-row";
-import { SpiceDot } from "@dabba/app/components/spice-dot";
 import { formatScaledSpiceAmount } from "@dabba/domain/amounts/format-amount";
 import type { ScaledRecipe } from "@dabba/domain/model/recipe";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
+import { LineRow } from "./line-row";
+import { SpiceDot } from "./spice-dot";
 
 export function SpiceRows({ spices }: Pick<ScaledRecipe, "spices">) {
   return (
     <SeparatedRows>
-      {spices.map(({ name, ...quantity }) => (
+      {spices.map((line, index) => (
         <LineRow
-          key={name}
-          name={name}
-          amount={formatScaledSpiceAmount(quantity)}
-          leading={<SpiceDot name={name} />}
+          key={index}
+          name={line.name}
+          amount={formatScaledSpiceAmount(line)}
+          leading={<SpiceDot name={line.name} />}
         />
       ))}
     </SeparatedRows>
