@@ -20,7 +20,7 @@ function renderTabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
         if (!tab) return null;
         return (
           <TabBarItem
-            key={route.key}
+            key={tab.name}
             label={tab.label}
             icon={tab.icon}
             isSelected={index === state.index}

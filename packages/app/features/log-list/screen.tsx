@@ -47,7 +47,7 @@ export function LogListScreen() {
             value={searchText}
             onChangeText={setSearchText}
           />
-          {blends && (
+          {blends && !logsQuery.isPending && (
             <BlendFilter blends={blends} blendId={blendId} onChange={setSelectedBlendId} />
           )}
         </View>

@@ -7,6 +7,9 @@ import { SeparatedRows } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
 import { memo } from "react";
 
+/** The rows that usually fit on the screen below the changes. */
+const INITIAL_ROW_COUNT = 5;
+
 interface RatingSectionProps {
   logId: string;
   previousRatings: Ratings | undefined;
@@ -22,7 +25,7 @@ export const RatingSection = memo(function RatingSection({
   return (
     <Section title="How did it taste?" detail="Tap again to clear">
       <Card className="py-1">
-        <SeparatedRows>
+        <SeparatedRows initialRowCount={INITIAL_ROW_COUNT}>
           {RATING_AXES.map((axis) => (
             <RatingRow
               key={axis}
