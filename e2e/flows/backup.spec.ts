@@ -19,7 +19,7 @@ test("a backup carries the notebook and its photos to a fresh install", async ({
   await chooseBackup(page, backupPath);
   await expect(page.getByLabel("Photos, 5, 5 new")).toBeVisible();
   await page.getByRole("button", { name: "Add to my notebook" }).click();
-  await page.getByRole("button", { name: "See my blends" }).click();
+  await page.getByRole("button", { name: "Go to my blends" }).click();
   await expect(page.getByText("Sunday keema")).toBeVisible();
 
   await page.getByRole("tab", { name: "Logs" }).click();

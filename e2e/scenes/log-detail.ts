@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
     name: "recipe-adjusted",
     dataSet: "sample",
     path: "/logs/chicken-curry-log-3",
-    open: (page) => openRecipe(page, "Add a spice"),
+    open: (page) => openRecipe(page, "Add spice"),
   },
   {
     name: "recipe-long",
@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
     name: "cooking-long",
     dataSet: "edge-cases",
     path: "/logs/long-log-2",
-    open: createOpener("Add a spice"),
+    open: createOpener("Add spice"),
   },
   {
     name: "notifications-denied",

@@ -11,7 +11,7 @@ async function openEditSheet(page: Page) {
 }
 
 async function openAddSheet(page: Page, name: string) {
-  await page.getByRole("button", { name: "Add a spice" }).click();
+  await page.getByRole("button", { name: "Add spice" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill(name);
 }
 

@@ -11,7 +11,7 @@ export function RestoreResult({ addedCounts }: { addedCounts: RecordCounts }) {
       icon={Check}
       title="Backup restored"
       message="Everything in it is now in your notebook."
-      actions={<Button label="See my blends" onPress={() => router.dismissTo("/")} />}
+      actions={<Button label="Go to my blends" onPress={() => router.dismissTo("/")} />}
     >
       <ContentsCard title="Added" counts={addedCounts} />
     </TaskPage>

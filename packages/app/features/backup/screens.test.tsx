@@ -110,7 +110,7 @@ describe("restore", () => {
     expect(await screen.findByLabelText("Logs, 8, 8 new")).toBeOnTheScreen();
 
     await pressButton("Add to my notebook");
-    await pressButton("See my blends");
+    await pressButton("Go to my blends");
 
     expect(await screen.findByText("Weeknight chicken curry")).toBeOnTheScreen();
   });

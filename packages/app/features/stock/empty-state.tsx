@@ -14,7 +14,7 @@ export function StockEmptyState({ onAdd }: { onAdd: () => void }) {
       title="No spices yet"
       message="Add the spices on your shelf. Before you cook, Dabba tells you what has run out or aged."
     >
-      <Button label="Add a spice" icon={Plus} onPress={onAdd} className="px-5" />
+      <Button label="Add spice" icon={Plus} onPress={onAdd} className="px-5" />
       {blendSpiceNames.length > 0 && (
         <Button
           label={`Add ${formatCount(blendSpiceNames.length, "spice")} from my blends`}

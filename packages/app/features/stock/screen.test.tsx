@@ -90,7 +90,7 @@ describe("form", () => {
   test("adds a suggested spice with a date and a note", async () => {
     await openStock();
 
-    await pressButton("Add a spice");
+    await pressButton("Add spice");
     await fillField("Name", "haldi");
     await pressButton("Turmeric");
     await pressButton("Opened on, Choose a date");
@@ -114,7 +114,7 @@ describe("form", () => {
     expect(await findRow(expectedRow)).toBeOnTheScreen();
   });
 
-  test.each(["Add a spice", "Cumin, No opened date"])(
+  test.each(["Add spice", "Cumin, No opened date"])(
     "rejects a duplicate name in the form opened by %s",
     async (buttonName) => {
       await openStock([{}, { name: "Épazote" }]);
@@ -131,7 +131,7 @@ describe("form", () => {
 
   test("keeps the input when the save fails", async () => {
     const { sqlite } = await openStock();
-    await pressButton("Add a spice");
+    await pressButton("Add spice");
     await fillField("Name", "Kalpasi");
 
     sqlite.failStatements();

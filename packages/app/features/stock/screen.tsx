@@ -64,7 +64,7 @@ export function StockScreen() {
           hasItems && (
             <IconButton
               icon={Plus}
-              label="Add a spice"
+              label="Add spice"
               variant="secondary"
               onPress={() => openForm()}
             />

@@ -26,7 +26,7 @@ export function StockSheet({ item, stock, onClose }: StockSheetProps) {
   return (
     <>
       <FormSheet
-        title={item ? "Edit spice" : "Add a spice"}
+        title={item ? "Edit spice" : "Add spice"}
         schema={createStockFormSchema(stock, id)}
         initialValues={{ name, inStock, openedOn, note: note ?? "" }}
         firstFieldName="name"

@@ -40,7 +40,7 @@ export function AddPhotoTile({ isLoading, onSelectSource }: AddPhotoTileProps) {
       </Pressable>
       {isMenuOpen && (
         <MenuSheet
-          title="Add a photo"
+          title="Add photo"
           items={[
             { icon: Camera, label: "Take a photo", onSelect: () => onSelectSource("camera") },
             {

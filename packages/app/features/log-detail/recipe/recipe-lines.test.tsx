@@ -45,8 +45,8 @@ test("an omitted line stays listed with its planned amount", async () => {
 });
 
 test.each([
-  ["Add a spice", "Spice", "Mace", "Mace 2 tsp"],
-  ["Add an ingredient", "Ingredient", "Jaggery", "Jaggery 2 g"],
+  ["Add spice", "Spice", "Mace", "Mace 2 tsp"],
+  ["Add ingredient", "Ingredient", "Jaggery", "Jaggery 2 g"],
 ])("%s lists a line that is not in the recipe", async (buttonLabel, fieldLabel, name, expected) => {
   await openRecipe();
 

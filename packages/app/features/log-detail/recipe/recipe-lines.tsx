@@ -70,7 +70,7 @@ export const RecipeLines = memo(function RecipeLines({
           <Separator />
           <AddLineButton
             className="min-h-[52px]"
-            label="Add a spice"
+            label="Add spice"
             onPress={() => setEditedLineKey(NEW_LINE_KEYS.spice)}
           />
         </Card>
@@ -91,7 +91,7 @@ export const RecipeLines = memo(function RecipeLines({
             <Separator />
             <AddLineButton
               className="min-h-[52px]"
-              label="Add an ingredient"
+              label="Add ingredient"
               onPress={() => setEditedLineKey(NEW_LINE_KEYS.ingredient)}
             />
           </Card>
