@@ -41,6 +41,17 @@ export default defineConfig({
   projects: [
     { name: "flows", testMatch: "flows/*.spec.ts" },
     { name: "screenshots", testMatch: "screenshots.spec.ts" },
+    {
+      name: "bench",
+      testMatch: "bench/bench.spec.ts",
+      workers: 1,
+      timeout: 600_000,
+      use: {
+        hasTouch: true,
+        screenshot: "off",
+        contextOptions: { reducedMotion: "no-preference" },
+      },
+    },
   ],
   webServer: PREVIEW_URL ? [apiServer] : [apiServer, staticPreviewServer],
 });
