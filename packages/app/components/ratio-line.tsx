@@ -1,22 +1,20 @@
 import type { SpiceLine } from "@dabba/domain/model/recipe";
 import { calculateSpiceRatio } from "@dabba/domain/proportions/spice-ratio";
 import { Text } from "@dabba/ui/elements/text";
+import { NO_BREAK_SPACE, preventLineBreaks } from "@dabba/ui/utils/line-breaks";
 import { type ComponentProps, Fragment } from "react";
 import { Text as TextSpan } from "react-native";
-
-/** Keeps a term and its colon on the line of the name. */
-const NO_BREAK_SPACE = "\u00A0";
 
 /** A longer name may not fit on one line, so it can wrap between its words. */
 const MAX_UNBROKEN_NAME_LENGTH = 16;
 
 function preventNameBreaks(name: string): string {
-  return name.length > MAX_UNBROKEN_NAME_LENGTH ? name : name.replaceAll(" ", NO_BREAK_SPACE);
+  return name.length > MAX_UNBROKEN_NAME_LENGTH ? name : preventLineBreaks(name);
 }
 
 type RatioLineProps = ComponentProps<typeof Text> & { spices: readonly SpiceLine[] };
 
-/** "Cumin 3 : Coriander 2 : Turmeric 1", with the terms in bold. */
+/** "Cumin 3 : Coriander 2 : Turmeric 1", with each term in bold on the line of its name. */
 export function RatioLine({ spices, ...textProps }: RatioLineProps) {
   return (
     <Text {...textProps}>

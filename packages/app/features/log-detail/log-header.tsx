@@ -6,13 +6,12 @@ import { formatCount } from "@dabba/domain/format-count";
 import { Badge } from "@dabba/ui/elements/badge";
 import { IconButton } from "@dabba/ui/elements/icon-button";
 import { Text } from "@dabba/ui/elements/text";
+import { preventLineBreaks } from "@dabba/ui/utils/line-breaks";
 import { router } from "expo-router";
 import Flame from "lucide-react-native/icons/flame";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
 import { LogMenu } from "./log-menu";
-
-const NO_BREAK_SPACE = "\u00A0";
 
 export function LogHeader({ log }: { log: LogDetail }) {
   const today = useToday();
@@ -38,7 +37,7 @@ export function LogHeader({ log }: { log: LogDetail }) {
           <Badge label={`Cook ${log.cookNumber}`} />
         )}
         <Text variant="secondary" maxFontSizeMultiplier={1.3} className="flex-1">
-          {summaryParts.map((part) => part.replaceAll(" ", NO_BREAK_SPACE)).join(" · ")}
+          {summaryParts.map(preventLineBreaks).join(" · ")}
         </Text>
       </View>
     </>

@@ -11,6 +11,7 @@ import { calculateSpiceShares } from "@dabba/domain/proportions/spice-shares";
 import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { formatMinutes } from "@dabba/domain/recipe/minutes";
 import { convertSpicesToBase } from "@dabba/domain/scaling/convert-spices-to-base";
+import { preventLineBreaks } from "@dabba/ui/utils/line-breaks";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { CardContent } from "./card-content";
@@ -94,7 +95,7 @@ function StepRow({ number, text, minutes }: Step & { number: number }) {
       <CardText className="flex-1">
         {text}
         {minutes ? (
-          <CardText variant="label"> {formatMinutes(minutes).replaceAll(" ", "\u00A0")}</CardText>
+          <CardText variant="label"> {preventLineBreaks(formatMinutes(minutes))}</CardText>
         ) : null}
       </CardText>
     </View>
