@@ -3,14 +3,12 @@ import { useToday } from "@dabba/app/provider/today";
 import { formatShortDate } from "@dabba/domain/dates/format-date";
 import { formatCount } from "@dabba/domain/format-count";
 import { PressableCard } from "@dabba/ui/elements/card";
-import { Text } from "@dabba/ui/elements/text";
+import { CardSummary } from "@dabba/ui/elements/card-summary";
 import { Icon } from "@dabba/ui/icons/icon";
-import { IconCircle } from "@dabba/ui/icons/icon-circle";
 import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
-import { View } from "react-native";
 
 function describeHistory({ logCount, bestLog }: BlendDetail, today: number): string {
   if (logCount === 0) return "Not cooked yet";
@@ -25,11 +23,7 @@ export const HistoryLink = memo(function HistoryLink({ blend }: { blend: BlendDe
       onPress={() => router.navigate(`/blends/${blend.id}/history`)}
       className="mt-3 flex-row items-center gap-3"
     >
-      <IconCircle icon={ChartLine} size="large" />
-      <View className="flex-1">
-        <Text className="font-semibold">Progress</Text>
-        <Text variant="secondary">{description}</Text>
-      </View>
+      <CardSummary icon={ChartLine} title="Progress" description={description} />
       <Icon as={ChevronRight} className="text-input" />
     </PressableCard>
   );

@@ -1,7 +1,6 @@
 import { Card } from "@dabba/ui/elements/card";
-import { Text } from "@dabba/ui/elements/text";
+import { CardSummary } from "@dabba/ui/elements/card-summary";
 import type { IconComponent } from "@dabba/ui/icons/icon";
-import { IconCircle } from "@dabba/ui/icons/icon-circle";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
@@ -16,11 +15,7 @@ export function EmptyCard({ icon, title, message, children }: PropsWithChildren<
   return (
     <Card className="gap-3">
       <View accessible className="flex-row items-center gap-3">
-        <IconCircle icon={icon} size="large" />
-        <View className="flex-1">
-          <Text className="font-semibold">{title}</Text>
-          <Text variant="secondary">{message}</Text>
-        </View>
+        <CardSummary icon={icon} title={title} description={message} />
       </View>
       {children}
     </Card>
