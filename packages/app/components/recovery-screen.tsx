@@ -8,7 +8,7 @@ import { ThemeScope } from "@dabba/ui/theme/theme-scope";
 import { useSystemScheme } from "@dabba/ui/theme/use-system-scheme";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
-import { SpiceTin } from "./spice-tin";
+import { EmptyTin } from "./spice-tin";
 
 function getRecoveryText(error: Error) {
   if (error instanceof DatabaseTooNewError) {
@@ -40,7 +40,7 @@ export function RecoveryScreen({ error, onRetry }: { error: Error; onRetry: () =
   return (
     <ThemeScope scheme={scheme} className="flex-1">
       <Screen>
-        <StatusPanel illustration={<SpiceTin size={146} isEmpty />} {...getRecoveryText(error)}>
+        <StatusPanel illustration={<EmptyTin />} {...getRecoveryText(error)}>
           <Button label="Try again" onPress={onRetry} />
         </StatusPanel>
       </Screen>

@@ -30,3 +30,8 @@ export function SpiceTin({ size, isEmpty = false }: { size: number; isEmpty?: bo
     </Svg>
   );
 }
+
+/** The illustration of a full-screen empty state. */
+export function EmptyTin() {
+  return <SpiceTin size={146} isEmpty />;
+}

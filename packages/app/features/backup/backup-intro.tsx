@@ -1,5 +1,5 @@
 import { QueryContent } from "@dabba/app/components/query-content";
-import { SpiceTin } from "@dabba/app/components/spice-tin";
+import { EmptyTin } from "@dabba/app/components/spice-tin";
 import { useRecordCounts } from "@dabba/app/data/backup/queries";
 import { useSettings } from "@dabba/app/data/settings/queries";
 import { hasRecords } from "@dabba/domain/backup/document";
@@ -39,7 +39,7 @@ export function BackupIntro({ onStart }: { onStart: () => void }) {
           </TaskPage>
         ) : (
           <StatusPanel
-            illustration={<SpiceTin size={146} isEmpty />}
+            illustration={<EmptyTin />}
             title="Nothing to back up yet"
             message="Once you have a blend or some spices in stock, you can keep a copy here."
           >

@@ -1,4 +1,4 @@
-import { SpiceTin } from "@dabba/app/components/spice-tin";
+import { EmptyTin } from "@dabba/app/components/spice-tin";
 import { Button } from "@dabba/ui/elements/button";
 import { StatusPanel } from "@dabba/ui/elements/status-panel";
 import Plus from "lucide-react-native/icons/plus";
@@ -11,7 +11,7 @@ interface BlendListEmptyStateProps {
 export function BlendListEmptyState({ onCreate, onOpenTemplates }: BlendListEmptyStateProps) {
   return (
     <StatusPanel
-      illustration={<SpiceTin size={146} isEmpty />}
+      illustration={<EmptyTin />}
       title="No blends yet"
       message="Write down the curry you make now. Every cook after that makes it a little more yours."
     >

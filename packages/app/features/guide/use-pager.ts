@@ -1,3 +1,4 @@
+import { useSafeAreaWidth } from "@dabba/ui/utils/use-safe-area-width";
 import { useFocusEffect } from "expo-router";
 import { type ComponentRef, useCallback, useRef, useState } from "react";
 import {
@@ -5,18 +6,15 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
-  useWindowDimensions,
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 /**
  * The state of a full-width horizontal pager; spread `scrollViewProps` on its `ScrollView`.
  * Android's back button shows the previous page, and has its default action on the first.
  */
 export function usePager() {
-  const { left, right } = useSafeAreaInsets();
-  const pageWidth = useWindowDimensions().width - left - right;
+  const pageWidth = useSafeAreaWidth();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const visibleIndexRef = useRef(0);

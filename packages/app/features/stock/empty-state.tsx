@@ -1,4 +1,4 @@
-import { SpiceTin } from "@dabba/app/components/spice-tin";
+import { EmptyTin } from "@dabba/app/components/spice-tin";
 import { useAddStockItems, useBlendSpiceNames } from "@dabba/app/data/stock/queries";
 import { formatCount } from "@dabba/domain/format-count";
 import { Button } from "@dabba/ui/elements/button";
@@ -10,7 +10,7 @@ export function StockEmptyState({ onAdd }: { onAdd: () => void }) {
   const addStockItems = useAddStockItems();
   return (
     <StatusPanel
-      illustration={<SpiceTin size={146} isEmpty />}
+      illustration={<EmptyTin />}
       title="No spices yet"
       message="Add the spices on your shelf. Before you cook, Dabba tells you what has run out or aged."
     >

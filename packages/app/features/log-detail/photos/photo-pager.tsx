@@ -1,6 +1,7 @@
 import { StoredPhoto } from "@dabba/app/components/stored-photo";
 import type { LogPhoto } from "@dabba/app/data/logs/detail-repository";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { useSafeAreaWidth } from "@dabba/ui/utils/use-safe-area-width";
+import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 interface PhotoPagerProps {
@@ -10,8 +11,8 @@ interface PhotoPagerProps {
 }
 
 export function PhotoPager({ photos, initialIndex, onIndexChange }: PhotoPagerProps) {
-  const { left, right, bottom } = useSafeAreaInsets();
-  const pageWidth = useWindowDimensions().width - left - right;
+  const { bottom } = useSafeAreaInsets();
+  const pageWidth = useSafeAreaWidth();
   return (
     <FlatList
       horizontal
