@@ -18,17 +18,6 @@ export function ToastHost() {
           fontWeight: "normal",
         },
         descriptionStyle: { color: colors["muted-foreground"], fontFamily: FONT_FAMILIES.normal },
-        actionButtonStyle: {
-          backgroundColor: colors.secondary,
-          borderWidth: 0,
-          justifyContent: "center",
-          minHeight: 44,
-        },
-        actionButtonTextStyle: {
-          color: colors["secondary-foreground"],
-          fontFamily: FONT_FAMILIES.semibold,
-          fontWeight: "normal",
-        },
       }}
     />
   );

@@ -9,17 +9,6 @@ import { AddPhotoTile } from "./add-photo-tile";
 import { PhotoViewer } from "./photo-viewer";
 import { usePhotoImport } from "./use-photo-import";
 
-const DENIED_TEXTS = {
-  camera: {
-    title: "Dabba can't use the camera",
-    message: "Turn on Camera for Dabba in your phone's settings, or choose from your library.",
-  },
-  library: {
-    title: "Dabba can't see your photos",
-    message: "Turn on Photos for Dabba in your phone's settings, then try again.",
-  },
-};
-
 interface PhotoSectionProps {
   logId: string;
   photos: LogPhoto[];
@@ -27,7 +16,7 @@ interface PhotoSectionProps {
 
 export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoSectionProps) {
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
-  const { importPhotos, isImporting, deniedSource, clearDenial } = usePhotoImport(
+  const { importPhotos, isImporting, isCameraDenied, clearDenial } = usePhotoImport(
     logId,
     remainingCount,
   );
@@ -56,7 +45,13 @@ export const PhotoSection = memo(function PhotoSection({ logId, photos }: PhotoS
           )}
         </View>
       </Section>
-      {deniedSource && <PermissionDialog {...DENIED_TEXTS[deniedSource]} onClose={clearDenial} />}
+      {isCameraDenied && (
+        <PermissionDialog
+          title="Dabba can't use the camera"
+          message="Turn on Camera for Dabba in your phone's settings, or choose from your library."
+          onClose={clearDenial}
+        />
+      )}
       {viewedIndex !== null && (
         <PhotoViewer
           logId={logId}

@@ -18,8 +18,8 @@ export function usePhotoImport(logId: string, maxCount: number) {
   return {
     importPhotos: pickPhotos.mutate,
     isImporting: pickPhotos.isPending || addPhotos.isPending,
-    /** The source of the latest attempt, if its permission was denied. */
-    deniedSource: pickPhotos.data?.status === "denied" ? pickPhotos.variables : undefined,
+    // Only the camera needs a permission.
+    isCameraDenied: pickPhotos.data?.status === "denied",
     clearDenial: pickPhotos.reset,
   };
 }
