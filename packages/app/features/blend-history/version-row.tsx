@@ -1,26 +1,13 @@
-import { ChangeList } from "@dabba/app/components/change-list";
 import type { VersionHistoryItem } from "@dabba/app/data/blend-history/repository";
-import { formatFullDate } from "@dabba/domain/dates/format-date";
-import { formatChangeSummary } from "@dabba/domain/diff/format-change";
 import { formatCountOrNone } from "@dabba/domain/format-count";
 import { Badge } from "@dabba/ui/elements/badge";
-import { Button } from "@dabba/ui/elements/button";
-import { Card } from "@dabba/ui/elements/card";
-import { Sheet, SheetBody } from "@dabba/ui/elements/sheet";
 import { Text } from "@dabba/ui/elements/text";
 import { Icon } from "@dabba/ui/icons/icon";
-import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, useState } from "react";
 import { Pressable } from "react-native";
-
-const OLDEST_VERSION_TEXT = "Where it started";
-const UNCHANGED_TEXT = "Same amounts and steps";
-
-function summarizeVersion({ diff }: VersionHistoryItem): string {
-  if (!diff) return OLDEST_VERSION_TEXT;
-  return diff.changes.length === 0 ? UNCHANGED_TEXT : formatChangeSummary(diff.changes);
-}
+import { VersionChangeSheet } from "./version-change-sheet";
+import { summarizeVersion } from "./version-labels";
 
 interface VersionRowProps {
   blendId: string;
@@ -56,41 +43,3 @@ export const VersionRow = memo(function VersionRow({ blendId, version }: Version
     </>
   );
 });
-
-function VersionChangeSheet({
-  blendId,
-  version: { id, number, createdAt, diff },
-  onClose,
-}: VersionRowProps & { onClose: () => void }) {
-  const originText = diff ? `Changes from version ${diff.previousNumber}` : OLDEST_VERSION_TEXT;
-
-  function openVersion() {
-    onClose();
-    router.navigate({ pathname: "/blends/[blendId]", params: { blendId, versionId: id } });
-  }
-
-  return (
-    <Sheet
-      title={`Version ${number}`}
-      subtitle={`${formatFullDate(createdAt)} · ${originText}`}
-      onClose={onClose}
-    >
-      <SheetBody
-        footer={
-          <Button
-            label="Open this version"
-            variant="secondary"
-            className="grow"
-            onPress={openVersion}
-          />
-        }
-      >
-        {diff && (
-          <Card className="py-1">
-            <ChangeList changes={diff.changes} unchangedText={UNCHANGED_TEXT} />
-          </Card>
-        )}
-      </SheetBody>
-    </Sheet>
-  );
-}
