@@ -1,9 +1,4 @@
-import { screen } from "@testing-library/react-native";
 import { fillField, pressButton, pressControl } from "./interactions";
-
-export function findButton(name: string | RegExp) {
-  return screen.findByRole("button", { name });
-}
 
 export async function addSpice(name: string, amount: string, unit: string) {
   await pressButton("Add spice to powder");

@@ -1,6 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { advanceTime } from "./test-app";
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole("button", { name });
+}
+
 /** Waits for a control and presses it. Of several matches it takes the last, which is topmost. */
 export async function pressControl(role: string, name: string | RegExp) {
   const controls = await screen.findAllByRole(role, { name });

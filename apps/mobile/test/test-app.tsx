@@ -2,6 +2,7 @@ import { updateSettings } from "@dabba/app/data/settings/repository";
 import { AppProvider } from "@dabba/app/provider";
 import { createTestDatabase } from "@dabba/app/test/database";
 import { createFaultySqlite } from "@dabba/app/test/faulty-sqlite";
+import { seedBlend } from "@dabba/app/test/seed";
 import { createFakeApi } from "@dabba/dev/fakes/api";
 import { createFakeConnectivity } from "@dabba/dev/fakes/connectivity";
 import { createFakeDeviceServices } from "@dabba/dev/fakes/device-services";
@@ -36,13 +37,20 @@ export async function createTestApp({ guideDone = true } = {}) {
     await advanceTime();
   }
 
-  /** Ends the app without warning, and starts it on the same database and services. */
+  /** Unmounts the app, and launches it on the same database and services. */
   async function relaunch(initialUrl = "/") {
     await screen.unmount();
     await launch(initialUrl);
   }
 
   return { database, sqlite, services, launch, relaunch };
+}
+
+/** An app with one seeded blend. `openBlend` launches it on that blend's screen. */
+export async function createBlendApp(recipe = {}) {
+  const app = await createTestApp();
+  const blend = await seedBlend(app.database, recipe);
+  return { ...app, blend, openBlend: () => app.launch(`/blends/${blend.blendId}`) };
 }
 
 /** Advances the fake clock, and renders what the timers and pending promises cause. */

@@ -2,7 +2,7 @@ import { getSettings, updateSettings } from "@dabba/app/data/settings/repository
 import { seedBlend } from "@dabba/app/test/seed";
 import { HINT_IDS } from "@dabba/domain/guide-steps";
 import { addSpice } from "@dabba/mobile/test/editor-interactions";
-import { fillField, pressButton } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 
@@ -30,7 +30,7 @@ test("leads through a first cook and leaves no hint pending", async () => {
   expect(await screen.findByText(/^Tip 4 of 4/)).toBeOnTheScreen();
 
   await pressButton("Improve from this log");
-  await screen.findByRole("button", { name: /^Save/ });
+  await findButton(/^Save/);
   await advanceTime();
   expect(await getSettings(database)).toMatchObject({ pendingHintIds: [] });
 });

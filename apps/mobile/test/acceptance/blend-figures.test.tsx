@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { addIngredient, addSpice, findButton } from "../editor-interactions";
-import { fillField, pressButton } from "../interactions";
+import { addIngredient, addSpice } from "../editor-interactions";
+import { fillField, findButton, pressButton } from "../interactions";
 import { createTestApp } from "../test-app";
 
 beforeEach(async () => {

@@ -1,7 +1,6 @@
 import { getUsage } from "@dabba/app/data/limits/repository";
 import { seedBlend, seedCookLogs } from "@dabba/app/test/seed";
-import { screen } from "@testing-library/react-native";
-import { pressButton } from "../interactions";
+import { findButton, pressButton } from "../interactions";
 import { createTestApp } from "../test-app";
 
 test("opens Pro and creates no log on the eleventh free cook", async () => {
@@ -12,6 +11,6 @@ test("opens Pro and creates no log on the eleventh free cook", async () => {
 
   await pressButton("Cook with this");
 
-  expect(await screen.findByRole("button", { name: /^Buy Pro/ })).toBeOnTheScreen();
+  expect(await findButton(/^Buy Pro/)).toBeOnTheScreen();
   expect(await getUsage(database)).toEqual({ logCount: 10 });
 });

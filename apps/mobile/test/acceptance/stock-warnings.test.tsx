@@ -2,7 +2,7 @@ import { getUsage } from "@dabba/app/data/limits/repository";
 import { seedBlend } from "@dabba/app/test/seed";
 import { buildSpiceLine } from "@dabba/domain/test/builders";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { pressButton, pressControl } from "../interactions";
+import { findButton, pressButton, pressControl } from "../interactions";
 import { createTestApp } from "../test-app";
 
 test("aged and out-of-stock spices are flagged, and Continue still creates the log", async () => {
@@ -28,6 +28,6 @@ test("aged and out-of-stock spices are flagged, and Continue still creates the l
 
   await pressButton("Continue");
 
-  expect(await screen.findByRole("button", { name: "Mark finished" })).toBeOnTheScreen();
+  expect(await findButton("Mark finished")).toBeOnTheScreen();
   expect(await getUsage(database)).toEqual({ logCount: 1 });
 });

@@ -2,8 +2,8 @@ import { findBlend } from "@dabba/app/data/blends/repository";
 import { seedBlend, seedCookLog, seedVersion } from "@dabba/app/test/seed";
 import { buildSpiceLine } from "@dabba/domain/test/builders";
 import { screen } from "@testing-library/react-native";
-import { changeAmount, findButton } from "../editor-interactions";
-import { pressButton, pressControl } from "../interactions";
+import { changeAmount } from "../editor-interactions";
+import { findButton, pressButton, pressControl } from "../interactions";
 import { createTestApp } from "../test-app";
 
 async function saveCuminAmount(amount: string) {

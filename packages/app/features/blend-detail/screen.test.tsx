@@ -1,15 +1,9 @@
 import { findBlend } from "@dabba/app/data/blends/repository";
-import { seedBlend, seedCookLog, seedCookLogs, seedVersion } from "@dabba/app/test/seed";
+import { seedCookLog, seedCookLogs, seedVersion } from "@dabba/app/test/seed";
 import { buildIngredientLine, buildSpiceLine } from "@dabba/domain/test/builders";
-import { pressButton, pressControl } from "@dabba/mobile/test/interactions";
-import { createTestApp } from "@dabba/mobile/test/test-app";
+import { findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { createBlendApp, createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
-
-async function createBlendApp(recipe = {}) {
-  const app = await createTestApp();
-  const blend = await seedBlend(app.database, recipe);
-  return { ...app, blend, openBlend: () => app.launch(`/blends/${blend.blendId}`) };
-}
 
 describe("recipe", () => {
   test("orders the phases by use", async () => {
@@ -94,7 +88,7 @@ describe("versions", () => {
     await pressButton("Delete version");
     await pressButton("Close sheet");
 
-    expect(await screen.findByRole("button", { name: "Version 1" })).toBeOnTheScreen();
+    expect(await findButton("Version 1")).toBeOnTheScreen();
   });
 
   test("offers no deletion of a version that has logs", async () => {

@@ -1,25 +1,24 @@
 import { findBlend } from "@dabba/app/data/blends/repository";
 import { deleteVersion } from "@dabba/app/data/blends/version-repository";
 import { findDraft } from "@dabba/app/data/drafts/repository";
-import { seedBlend, seedCookLog, seedVersion } from "@dabba/app/test/seed";
+import { seedCookLog, seedVersion } from "@dabba/app/test/seed";
 import { buildSpiceLine } from "@dabba/domain/test/builders";
-import { addSpice, changeAmount, findButton } from "@dabba/mobile/test/editor-interactions";
-import { fillField, pressButton } from "@dabba/mobile/test/interactions";
-import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
+import { addSpice, changeAmount } from "@dabba/mobile/test/editor-interactions";
+import { fillField, findButton, pressButton } from "@dabba/mobile/test/interactions";
+import { advanceTime, createBlendApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 
 const AUTOSAVE_TIMEOUT_MS = 3000;
 
 async function createEditorApp() {
-  const app = await createTestApp();
-  const blend = await seedBlend(app.database);
+  const app = await createBlendApp();
+  const { blend } = app;
   return {
     ...app,
-    blend,
     editorUrl: `/editor?blendId=${blend.blendId}&versionId=${blend.versionId}`,
     readBlend: () => findBlend(app.database, blend.blendId),
     async openEditor() {
-      await app.launch(`/blends/${blend.blendId}`);
+      await app.openBlend();
       await pressButton("Edit");
     },
     async readSettledDraft() {
@@ -116,7 +115,7 @@ describe("saving", () => {
 
   test("opens a saved duplicate above its source", async () => {
     const app = await createEditorApp();
-    await app.launch(`/blends/${app.blend.blendId}`);
+    await app.openBlend();
     await pressButton("More actions");
     await pressButton(/^Duplicate/);
 

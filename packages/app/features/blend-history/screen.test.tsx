@@ -1,16 +1,15 @@
 import { setBestLog } from "@dabba/app/data/blends/repository";
 import { findLog } from "@dabba/app/data/logs/detail-repository";
 import { listLogs } from "@dabba/app/data/logs/list-repository";
-import { seedBlend, seedCookLog, seedCookLogs, seedVersion } from "@dabba/app/test/seed";
+import { seedCookLog, seedCookLogs, seedVersion } from "@dabba/app/test/seed";
 import { buildSpiceLine } from "@dabba/domain/test/builders";
-import { pressButton, pressControl } from "@dabba/mobile/test/interactions";
-import { createTestApp } from "@dabba/mobile/test/test-app";
+import { findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { createBlendApp, createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 
 async function createHistoryApp() {
-  const app = await createTestApp();
-  const blend = await seedBlend(app.database);
-  return { ...app, blend, openHistory: () => app.launch(`/blends/${blend.blendId}/history`) };
+  const app = await createBlendApp();
+  return { ...app, openHistory: () => app.launch(`/blends/${app.blend.blendId}/history`) };
 }
 
 /** Two cooks of version 1, then one of version 2, which has more cumin and adds clove. */
@@ -155,7 +154,7 @@ describe("states", () => {
     await seedCookLog(database, blend);
     await openHistory();
 
-    expect(await screen.findByRole("button", { name: "Rate your last cook" })).toBeEnabled();
+    expect(await findButton("Rate your last cook")).toBeEnabled();
     expect(screen.getByText("One more cook to go")).toBeOnTheScreen();
   });
 

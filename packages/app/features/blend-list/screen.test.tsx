@@ -1,6 +1,6 @@
 import { setBlendArchived } from "@dabba/app/data/blends/repository";
 import { seedBlend, seedCookLog, seedCookLogs, seedVersion } from "@dabba/app/test/seed";
-import { fillField, pressButton } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 
@@ -18,9 +18,7 @@ describe("cards", () => {
     await seedVersion(database, blend);
     await launch();
 
-    expect(
-      await screen.findByRole("button", { name: "Dal v2 1 spice Cooked today 2 logs" }),
-    ).toBeOnTheScreen();
+    expect(await findButton("Dal v2 1 spice Cooked today 2 logs")).toBeOnTheScreen();
   });
 
   test("opens an unfinished cook from its banner", async () => {
@@ -30,7 +28,7 @@ describe("cards", () => {
 
     await pressButton(/^Cooking now Dal/);
 
-    expect(await screen.findByRole("button", { name: "Mark finished" })).toBeOnTheScreen();
+    expect(await findButton("Mark finished")).toBeOnTheScreen();
   });
 });
 
@@ -43,7 +41,7 @@ describe("archive", () => {
     await pressButton("Archive");
     await pressButton("Back");
 
-    expect(await screen.findByRole("button", { name: "Archived, 1" })).toBeCollapsed();
+    expect(await findButton("Archived, 1")).toBeCollapsed();
     expect(screen.queryByRole("button", { name: /^Dal/ })).toBeNull();
   });
 
@@ -55,7 +53,7 @@ describe("archive", () => {
 
     await pressButton("Archived, 1");
 
-    expect(await screen.findByRole("button", { name: /^Dal/ })).toBeOnTheScreen();
+    expect(await findButton(/^Dal/)).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { findLog } from "@dabba/app/data/logs/detail-repository";
 import { seedBlend, seedCookLog, seedVersion } from "@dabba/app/test/seed";
 import { changeAppState } from "@dabba/mobile/test/app-state";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -31,7 +31,7 @@ describe("status", () => {
 
     await pressButton("Mark finished");
 
-    expect(await screen.findByRole("button", { name: "Improve from this log" })).toBeOnTheScreen();
+    expect(await findButton("Improve from this log")).toBeOnTheScreen();
     expect(screen.getByRole("tab", { name: "Result" })).toBeSelected();
   });
 
@@ -42,7 +42,7 @@ describe("status", () => {
 
     await pressButton("Improve from this log");
 
-    expect(await screen.findByRole("button", { name: /^Buy Pro/ })).toBeOnTheScreen();
+    expect(await findButton(/^Buy Pro/)).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { setBestLog } from "@dabba/app/data/blends/repository";
 import { setComparisonResult } from "@dabba/app/data/logs/repository";
 import { seedBlend, seedCookLog, seedCookLogs, seedPro } from "@dabba/app/test/seed";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { screen, within } from "@testing-library/react-native";
 
@@ -59,7 +59,7 @@ test("drops the filter when its last log is deleted", async () => {
   await pressButton("Delete log");
   await pressButton("Delete log");
 
-  expect(await screen.findByRole("button", { name: /^Keema / })).toBeOnTheScreen();
+  expect(await findButton(/^Keema /)).toBeOnTheScreen();
 });
 
 test("searches the notes", async () => {

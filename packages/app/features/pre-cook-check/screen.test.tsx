@@ -1,13 +1,12 @@
 import { getUsage } from "@dabba/app/data/limits/repository";
-import { seedBlend, seedCookLog, seedCookLogs, seedStockItem } from "@dabba/app/test/seed";
+import { seedCookLog, seedCookLogs, seedStockItem } from "@dabba/app/test/seed";
 import { buildIngredientLine, buildSpiceLine } from "@dabba/domain/test/builders";
-import { pressButton } from "@dabba/mobile/test/interactions";
-import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
+import { findButton, pressButton } from "@dabba/mobile/test/interactions";
+import { advanceTime, createBlendApp } from "@dabba/mobile/test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-async function createBlendApp() {
-  const app = await createTestApp();
-  const blend = await seedBlend(app.database, {
+async function createPreCookApp() {
+  const app = await createBlendApp({
     baseServings: 2,
     saltPercent: "1",
     spices: [buildSpiceLine({ name: "Cumin" }), buildSpiceLine({ name: "Turmeric" })],
@@ -15,16 +14,16 @@ async function createBlendApp() {
   });
 
   async function requestCook() {
-    await app.launch(`/blends/${blend.blendId}`);
+    await app.openBlend();
     await pressButton("Cook with this");
   }
 
-  return { ...app, blend, requestCook };
+  return { ...app, requestCook };
 }
 
 describe("content", () => {
   test("summarizes the cook at the selected servings", async () => {
-    const { blend, launch } = await createBlendApp();
+    const { blend, launch } = await createPreCookApp();
     await launch(`/blends/${blend.blendId}`);
 
     await pressButton("Increase servings");
@@ -34,14 +33,14 @@ describe("content", () => {
   });
 
   test("uses the base servings when a link has invalid ones", async () => {
-    const { blend, launch } = await createBlendApp();
+    const { blend, launch } = await createPreCookApp();
     await launch(`/pre-cook-check?versionId=${blend.versionId}&servings=500`);
 
     expect(await screen.findByText("Version 1 · 2 servings · 3.0 g salt")).toBeOnTheScreen();
   });
 
   test("lists a spice that is not registered", async () => {
-    const { database, requestCook } = await createBlendApp();
+    const { database, requestCook } = await createPreCookApp();
     await seedStockItem(database, { name: "cumin" });
     await requestCook();
 
@@ -50,7 +49,7 @@ describe("content", () => {
   });
 
   test("has no warning after the unregistered spices are added to stock", async () => {
-    const { requestCook } = await createBlendApp();
+    const { requestCook } = await createPreCookApp();
     await requestCook();
 
     await pressButton("Add 2 spices to my stock");
@@ -59,7 +58,7 @@ describe("content", () => {
   });
 
   test("shows the note of the last cook", async () => {
-    const { database, blend, requestCook } = await createBlendApp();
+    const { database, blend, requestCook } = await createPreCookApp();
     await seedCookLog(database, blend, { note: "Less chilli next time" });
     await requestCook();
 
@@ -69,7 +68,7 @@ describe("content", () => {
 
 describe("log creation", () => {
   test("creates no log on Cancel", async () => {
-    const { database, requestCook } = await createBlendApp();
+    const { database, requestCook } = await createPreCookApp();
     await requestCook();
 
     await pressButton("Cancel");
@@ -78,9 +77,9 @@ describe("log creation", () => {
   });
 
   test("creates one log on a double tap of Continue", async () => {
-    const { database, requestCook } = await createBlendApp();
+    const { database, requestCook } = await createPreCookApp();
     await requestCook();
-    const button = await screen.findByRole("button", { name: "Continue" });
+    const button = await findButton("Continue");
 
     await fireEvent.press(button);
     await fireEvent.press(button);
@@ -90,7 +89,7 @@ describe("log creation", () => {
   });
 
   test("reports a failed write and stays open", async () => {
-    const { sqlite, requestCook } = await createBlendApp();
+    const { sqlite, requestCook } = await createPreCookApp();
     await requestCook();
 
     sqlite.failStatements();
@@ -101,17 +100,17 @@ describe("log creation", () => {
   });
 
   test("opens Pro if the limit was reached after the sheet opened", async () => {
-    const { database, blend, requestCook } = await createBlendApp();
+    const { database, blend, requestCook } = await createPreCookApp();
     await requestCook();
 
     await seedCookLogs(database, blend, 10);
     await pressButton("Continue");
 
-    expect(await screen.findByRole("button", { name: /^Buy Pro/ })).toBeOnTheScreen();
+    expect(await findButton(/^Buy Pro/)).toBeOnTheScreen();
   });
 
   test("opens after Pro is bought at the log limit", async () => {
-    const { database, blend, requestCook } = await createBlendApp();
+    const { database, blend, requestCook } = await createPreCookApp();
     await seedCookLogs(database, blend, 10);
     await requestCook();
 
@@ -123,18 +122,18 @@ describe("log creation", () => {
 
 describe("with an unfinished cook", () => {
   test("resumes it without creating a log", async () => {
-    const { database, blend, requestCook } = await createBlendApp();
+    const { database, blend, requestCook } = await createPreCookApp();
     await seedCookLog(database, blend, { status: "cooking" });
     await requestCook();
 
     await pressButton("Resume that cook");
 
-    expect(await screen.findByRole("button", { name: "Mark finished" })).toBeOnTheScreen();
+    expect(await findButton("Mark finished")).toBeOnTheScreen();
     expect(await getUsage(database)).toEqual({ logCount: 1 });
   });
 
   test("starts another", async () => {
-    const { database, blend, requestCook } = await createBlendApp();
+    const { database, blend, requestCook } = await createPreCookApp();
     await seedCookLog(database, blend, { status: "cooking" });
     await requestCook();
 

@@ -1,6 +1,6 @@
 import { delayMethod } from "@dabba/app/test/billing";
 import { seedBlend, seedCookLogs } from "@dabba/app/test/seed";
-import { fillField, pressButton } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
@@ -13,7 +13,7 @@ const CODE = "AB12-CD34-EF56-GH78";
 async function openPro(url = "/pro") {
   const app = await createTestApp();
   await app.launch(url);
-  await screen.findByRole("button", { name: BUY_LABEL });
+  await findButton(BUY_LABEL);
   return { ...app, ...app.services };
 }
 
@@ -66,7 +66,7 @@ describe("offer", () => {
 
     await pressButton("Try again");
 
-    expect(await screen.findByRole("button", { name: BUY_LABEL })).toBeEnabled();
+    expect(await findButton(BUY_LABEL)).toBeEnabled();
   });
 
   test("loads the price when the connection returns", async () => {
@@ -77,7 +77,7 @@ describe("offer", () => {
 
     services.connectivity.isConnected = true;
 
-    expect(await screen.findByRole("button", { name: BUY_LABEL })).toBeEnabled();
+    expect(await findButton(BUY_LABEL)).toBeEnabled();
   });
 });
 
@@ -148,7 +148,7 @@ describe("purchase", () => {
 
     await pressButton(BUY_LABEL);
 
-    expect(await screen.findByRole("button", { name: "Continue" })).toBeOnTheScreen();
+    expect(await findButton("Continue")).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { listStock } from "@dabba/app/data/stock/repository";
 import { seedBlend, seedStockItem } from "@dabba/app/test/seed";
 import { buildSpiceLine } from "@dabba/domain/test/builders";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -15,8 +15,6 @@ async function openStock(items = []) {
   await app.launch("/stock");
   return app;
 }
-
-const findRow = (name) => screen.findByRole("button", { name });
 
 describe("list", () => {
   test("orders spices as out of stock, aged, then ready", async () => {
@@ -34,11 +32,11 @@ describe("list", () => {
 
   test("marks a spice aged when it passes the threshold at midnight", async () => {
     await openStock([{ openedOn: "2026-07-14" }]);
-    await findRow("Cumin, Opened 14 Jul · 180 days");
+    await findButton("Cumin, Opened 14 Jul · 180 days");
 
     await advanceTime(180_000);
 
-    expect(await findRow("Cumin, Aged, Opened 14 Jul · 181 days")).toBeOnTheScreen();
+    expect(await findButton("Cumin, Aged, Opened 14 Jul · 181 days")).toBeOnTheScreen();
   });
 
   test("shares the out-of-stock and aged spices as text", async () => {
@@ -68,7 +66,7 @@ describe("in-stock switch", () => {
 
     await pressControl("switch", "Cumin in stock");
 
-    expect(await findRow("Cumin, Out of stock, No opened date")).toBeOnTheScreen();
+    expect(await findButton("Cumin, Out of stock, No opened date")).toBeOnTheScreen();
     expect(screen.queryByText("Cumin is back in stock")).toBeNull();
   });
 
@@ -98,7 +96,7 @@ describe("form", () => {
     await fillField("Note", "Lakadong");
     await pressButton("Done");
 
-    expect(await findRow("Turmeric, Opened 3 Jan · 7 days, Lakadong")).toBeOnTheScreen();
+    expect(await findButton("Turmeric, Opened 3 Jan · 7 days, Lakadong")).toBeOnTheScreen();
   });
 
   test.each([
@@ -111,7 +109,7 @@ describe("form", () => {
     await pressButton(action);
     await pressButton("Done");
 
-    expect(await findRow(expectedRow)).toBeOnTheScreen();
+    expect(await findButton(expectedRow)).toBeOnTheScreen();
   });
 
   test.each(["Add spice", "Cumin, No opened date"])(

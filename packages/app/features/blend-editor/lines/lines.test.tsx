@@ -1,13 +1,8 @@
 import { findBlend } from "@dabba/app/data/blends/repository";
 import { seedBlend, seedStockItem } from "@dabba/app/test/seed";
 import { buildSpiceLine, buildStep } from "@dabba/domain/test/builders";
-import {
-  addIngredient,
-  addSpice,
-  changeAmount,
-  findButton,
-} from "@dabba/mobile/test/editor-interactions";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { addIngredient, addSpice, changeAmount } from "@dabba/mobile/test/editor-interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { fireEvent, screen } from "@testing-library/react-native";
 

@@ -1,5 +1,4 @@
-import { findButton } from "@dabba/mobile/test/editor-interactions";
-import { pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { act, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";

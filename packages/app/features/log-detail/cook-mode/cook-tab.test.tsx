@@ -1,8 +1,8 @@
 import { seedBlend, seedCookLog } from "@dabba/app/test/seed";
 import { buildStep } from "@dabba/domain/test/builders";
 import { changeAppState } from "@dabba/mobile/test/app-state";
-import { changeAmount, findButton } from "@dabba/mobile/test/editor-interactions";
-import { pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { changeAmount } from "@dabba/mobile/test/editor-interactions";
+import { findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { advanceTime, createTestApp } from "@dabba/mobile/test/test-app";
 import { act, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";

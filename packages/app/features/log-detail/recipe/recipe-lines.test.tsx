@@ -1,8 +1,8 @@
 import { findLog } from "@dabba/app/data/logs/detail-repository";
 import { seedBlend, seedCookLog } from "@dabba/app/test/seed";
 import { buildSpiceAdjustment, buildSpiceLine } from "@dabba/domain/test/builders";
-import { changeAmount, findButton } from "@dabba/mobile/test/editor-interactions";
-import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { changeAmount } from "@dabba/mobile/test/editor-interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 
