@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { chooseBackup } from "../support/choose-backup";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const BACKUP_PATH = join(__dirname, "../../packages/app/test/fixtures/backup-v1.zip");
@@ -20,12 +21,7 @@ export const scenes: Scene[] = [
     dataSet: "empty",
     open: (page) => page.getByText("Nothing to back up yet").waitFor(),
   },
-  {
-    name: "loading",
-    ...BACKUP_SETUP,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("heading", { name: "Back up" }).waitFor(),
-  },
+  ...buildReadScenes(BACKUP_SETUP, "your notebook"),
   {
     name: "ready",
     ...BACKUP_SETUP,
@@ -33,12 +29,6 @@ export const scenes: Scene[] = [
       await page.getByRole("button", { name: "Back up now" }).click();
       await page.getByText("Your backup is ready").waitFor();
     },
-  },
-  {
-    name: "error",
-    ...BACKUP_SETUP,
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open your notebook").waitFor(),
   },
   {
     name: "restore-intro",

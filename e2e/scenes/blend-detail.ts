@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const SAMPLE_BLEND = { dataSet: "sample", path: "/blends/chicken-curry" } as const;
@@ -34,18 +35,7 @@ export const scenes: Scene[] = [
       await page.getByText("and its 6 logs").waitFor();
     },
   },
-  {
-    name: "loading",
-    ...SAMPLE_BLEND,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).waitFor(),
-  },
-  {
-    name: "error",
-    ...SAMPLE_BLEND,
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open this blend").waitFor(),
-  },
+  ...buildReadScenes(SAMPLE_BLEND, "this blend"),
   {
     name: "not-found",
     dataSet: "empty",

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const RECIPE_TEXT = `Chana masala
@@ -41,18 +42,7 @@ export const scenes: Scene[] = [
     path: "/editor?blendId=long",
     open: (page) => getButton(page, "Save").waitFor(),
   },
-  {
-    name: "loading",
-    ...COOKED_BLEND,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).waitFor(),
-  },
-  {
-    name: "error",
-    ...COOKED_BLEND,
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open this blend").waitFor(),
-  },
+  ...buildReadScenes(COOKED_BLEND, "this blend"),
   {
     name: "invalid",
     ...NEW_BLEND,

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const getPath = (blendId: string) => `/blends/${blendId}/history`;
@@ -41,18 +42,5 @@ export const scenes: Scene[] = [
       await page.getByText("Changes from version 2").waitFor();
     },
   },
-  {
-    name: "loading",
-    dataSet: "empty",
-    path: getPath("keema"),
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("heading", { name: "Progress" }).waitFor(),
-  },
-  {
-    name: "error",
-    dataSet: "empty",
-    path: getPath("keema"),
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open this blend").waitFor(),
-  },
+  ...buildReadScenes({ dataSet: "empty", path: getPath("keema") }, "this blend"),
 ];

@@ -1,3 +1,4 @@
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 export const scenes: Scene[] = [
@@ -7,18 +8,7 @@ export const scenes: Scene[] = [
     open: (page) => page.getByRole("button", { name: "Cooking now" }).waitFor(),
   },
   { name: "empty", dataSet: "empty", open: (page) => page.getByText("No blends yet").waitFor() },
-  {
-    name: "loading",
-    dataSet: "empty",
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).waitFor(),
-  },
-  {
-    name: "error",
-    dataSet: "empty",
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open your blends").waitFor(),
-  },
+  ...buildReadScenes({ dataSet: "empty" }, "your blends"),
   {
     name: "archived",
     dataSet: "edge-cases",

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { setDeveloperOption } from "../support/app";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const FINISHED_LOG = { dataSet: "sample", path: "/logs/chicken-curry-log-6" } as const;
@@ -111,18 +112,7 @@ export const scenes: Scene[] = [
       await page.getByText("This note isn't saved yet.").scrollIntoViewIfNeeded();
     },
   },
-  {
-    name: "loading",
-    ...FINISHED_LOG,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).last().waitFor(),
-  },
-  {
-    name: "error",
-    ...FINISHED_LOG,
-    options: { databaseReads: "failing" },
-    open: createOpener("Couldn't open this log"),
-  },
+  ...buildReadScenes(FINISHED_LOG, "this log"),
   {
     name: "not-found",
     dataSet: "empty",

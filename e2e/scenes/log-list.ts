@@ -1,3 +1,4 @@
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const SAMPLE_LOGS = { dataSet: "sample", path: "/logs" } as const;
@@ -24,16 +25,5 @@ export const scenes: Scene[] = [
     },
   },
   { name: "empty", ...NO_LOGS, open: (page) => page.getByText("No logs yet").waitFor() },
-  {
-    name: "loading",
-    ...NO_LOGS,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).last().waitFor(),
-  },
-  {
-    name: "error",
-    ...NO_LOGS,
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open your logs").waitFor(),
-  },
+  ...buildReadScenes(NO_LOGS, "your logs"),
 ];

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const LOG_PATH = "/share-card?logId=chicken-curry-log-6";
@@ -25,18 +26,5 @@ export const scenes: Scene[] = [
       await page.getByRole("button", { name: "Open settings" }).waitFor();
     },
   },
-  {
-    name: "loading",
-    dataSet: "empty",
-    options: { databaseReads: "stalled" },
-    path: LOG_PATH,
-    open: (page) => page.getByRole("heading", { name: "Share card" }).waitFor(),
-  },
-  {
-    name: "error",
-    dataSet: "empty",
-    options: { databaseReads: "failing" },
-    path: LOG_PATH,
-    open: (page) => page.getByText("Couldn't open this log").waitFor(),
-  },
+  ...buildReadScenes({ dataSet: "empty", path: LOG_PATH }, "this log"),
 ];

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
 const path = "/stock";
@@ -24,20 +25,7 @@ export const scenes: Scene[] = [
     path,
     open: (page) => page.getByText("No spices yet").waitFor(),
   },
-  {
-    name: "loading",
-    dataSet: "empty",
-    path,
-    options: { databaseReads: "stalled" },
-    open: (page) => page.getByRole("progressbar", { name: "Loading" }).last().waitFor(),
-  },
-  {
-    name: "error",
-    dataSet: "empty",
-    path,
-    options: { databaseReads: "failing" },
-    open: (page) => page.getByText("Couldn't open your stock").waitFor(),
-  },
+  ...buildReadScenes({ dataSet: "empty", path }, "your stock"),
   { name: "add", dataSet: "sample", path, open: (page) => openAddSheet(page, "c") },
   {
     name: "duplicate",
