@@ -39,6 +39,7 @@ export default function createAppConfig(): ExpoConfig {
     icon: "./assets/icon.png",
     primaryColor: PRIMARY_COLOR,
     experiments: { typedRoutes: true },
+    extra: { privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL },
     ios: {
       bundleIdentifier: APP_IDENTIFIER,
       config: { usesNonExemptEncryption: false },

@@ -5,6 +5,7 @@ import { fillField, pressButton, pressControl } from "@dabba/mobile/test/interac
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
+import { Linking } from "react-native";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) }));
 
@@ -103,6 +104,15 @@ test("shows the app version", async () => {
   await openSettings();
 
   expect(await screen.findByText("Dabba 1.2.3")).toBeOnTheScreen();
+});
+
+test("opens the configured privacy policy", async () => {
+  Constants.expoConfig.extra = { privacyPolicyUrl: "https://example.com/privacy" };
+  await openSettings();
+
+  await pressButton("Privacy policy");
+
+  expect(Linking.openURL).toHaveBeenCalledWith("https://example.com/privacy");
 });
 
 test.each([

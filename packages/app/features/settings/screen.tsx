@@ -20,10 +20,12 @@ import type { PropsWithChildren } from "react";
 import { AgedDaysRow } from "./aged-days-row";
 import { AppearanceRow } from "./appearance-row";
 import { PlanCard } from "./plan-card";
+import { PrivacyPolicyRow } from "./privacy-policy-row";
 
 export function SettingsScreen() {
   const today = useToday();
   const queuedCount = useQueuedFeedbackCount().data ?? 0;
+  const privacyPolicyUrl: string | undefined = Constants.expoConfig?.extra?.privacyPolicyUrl;
   return (
     <Screen>
       <ScreenTitle title="Settings" />
@@ -65,6 +67,7 @@ export function SettingsScreen() {
                 value={queuedCount > 0 ? `${queuedCount} queued` : undefined}
                 onPress={() => router.navigate("/feedback")}
               />
+              {privacyPolicyUrl ? <PrivacyPolicyRow url={privacyPolicyUrl} /> : null}
             </SettingsGroup>
             <Text variant="secondary" className="pt-2 text-center">
               Dabba {Constants.expoConfig?.version}
