@@ -1,4 +1,4 @@
-import { formatCount } from "./format-count";
+import { formatCount, formatCountOfLimit } from "./format-count";
 
 test.each([
   [0, "0 logs"],
@@ -10,4 +10,8 @@ test.each([
 
 test("accepts an irregular plural", () => {
   expect(formatCount(2, "leaf", "leaves")).toBe("2 leaves");
+});
+
+test("groups the thousands of a count and its limit", () => {
+  expect(formatCountOfLimit(1850, 2000)).toBe("1,850 of 2,000");
 });

@@ -12,3 +12,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatCountOrNone(count: number, singular: string): string {
   return count === 0 ? `No ${singular}s` : formatCount(count, singular);
 }
+
+/** "1,850 of 2,000". */
+export function formatCountOfLimit(count: number, limit: number): string {
+  return `${groupThousands(count)} of ${groupThousands(limit)}`;
+}

@@ -1,5 +1,5 @@
 import { FormTextField } from "@dabba/app/components/form-text-field";
-import { groupThousands } from "@dabba/domain/format-count";
+import { formatCountOfLimit } from "@dabba/domain/format-count";
 import {
   FEEDBACK_CATEGORIES,
   type FeedbackCategory,
@@ -69,7 +69,7 @@ function CharacterCount({ control }: Pick<FeedbackFieldsProps, "control">) {
       variant="label"
       className={mergeClasses("text-right", isTooLong && "text-destructive-foreground")}
     >
-      {`${groupThousands(characterCount)} of ${groupThousands(MAX_FEEDBACK_LENGTH)} characters`}
+      {`${formatCountOfLimit(characterCount, MAX_FEEDBACK_LENGTH)} characters`}
     </Text>
   );
 }

@@ -1,5 +1,6 @@
 import { FormSheet, type FormSheetOptions } from "@dabba/app/components/form-sheet";
 import { FormTextField } from "@dabba/app/components/form-text-field";
+import { formatCountOfLimit } from "@dabba/domain/format-count";
 import { stepFormSchema, toStepFormValues } from "@dabba/domain/forms/step-form";
 import { MAX_STEP_LENGTH, type Step } from "@dabba/domain/model/recipe";
 import { countCharacters } from "@dabba/domain/model/text";
@@ -21,7 +22,7 @@ export function StepSheet({ line, ...options }: FormSheetOptions<Step> & { line?
             name="text"
             label="What to do"
             placeholder="Fry the onion until deep brown."
-            hint={`${countCharacters(watch("text").trim())} of ${MAX_STEP_LENGTH} characters`}
+            hint={`${formatCountOfLimit(countCharacters(watch("text").trim()), MAX_STEP_LENGTH)} characters`}
             multiline
             autoFocus={!line}
           />

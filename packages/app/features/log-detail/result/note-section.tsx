@@ -1,4 +1,4 @@
-import { groupThousands } from "@dabba/domain/format-count";
+import { formatCountOfLimit } from "@dabba/domain/format-count";
 import { MAX_NOTE_LENGTH } from "@dabba/domain/model/cook-log";
 import { countCharacters } from "@dabba/domain/model/text";
 import { Button } from "@dabba/ui/elements/button";
@@ -17,7 +17,7 @@ export function NoteSection() {
   const characterCount = countCharacters(text);
   const detail =
     characterCount >= COUNTER_THRESHOLD
-      ? `${groupThousands(characterCount)} of ${groupThousands(MAX_NOTE_LENGTH)}`
+      ? formatCountOfLimit(characterCount, MAX_NOTE_LENGTH)
       : "Saves as you type";
   return (
     <Section title="Note" detail={detail}>
