@@ -6,7 +6,12 @@ import {
   buildSpiceAdjustment,
 } from "../test/builders";
 import { listAdjustmentRows } from "./adjustment-rows";
-import { formatIngredientRow, formatSaltRow, formatSpiceRow } from "./format-row";
+import {
+  formatIngredientRow,
+  formatSaltCaption,
+  formatSaltRow,
+  formatSpiceRow,
+} from "./format-row";
 
 test.each([
   ["unadjusted", [], "Cumin", "1 tsp", null],
@@ -35,4 +40,18 @@ test.each([
   const { salt } = listAdjustmentRows(snapshot, adjustments);
 
   expect(formatSaltRow(salt, snapshot)).toEqual({ name: "Salt", amountText, plannedText });
+});
+
+test.each([
+  [
+    "1.5% of 300 g · ≈ ¾ tsp",
+    [buildIngredientLine({ grams: "300" })],
+    [buildSaltAdjustment("9/2")],
+  ],
+  ["≈ ¾ tsp", [], [buildSaltAdjustment("9/2")]],
+  ["No weights to calculate it from", [], []],
+])("formats the salt caption %s", (expected, ingredients, adjustments) => {
+  const { snapshot } = buildCookLogContent({ ingredients });
+
+  expect(formatSaltCaption(snapshot, adjustments)).toBe(expected);
 });

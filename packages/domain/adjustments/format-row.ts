@@ -3,9 +3,11 @@ import {
   formatScaledIngredientGrams,
   formatScaledSpiceAmount,
 } from "../amounts/format-amount";
+import type { LogAdjustment } from "../model/cook-log";
 import type { ScaledRecipe } from "../model/recipe";
-import { hasSaltBasis } from "../scaling/salt";
+import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "../scaling/salt";
 import type { IngredientRow, SaltRow, SpiceRow } from "./adjustment-rows";
+import { applyAdjustments } from "./apply-adjustments";
 
 export interface RowText {
   name: string;
@@ -36,6 +38,16 @@ export function formatSaltRow(
     amountText: isPlanned || adjustment ? formatSaltGrams(actual) : "",
     plannedText: adjustment && plannedText,
   };
+}
+
+/** "1.5% of 300 g · ≈ ¾ tsp", after `adjustments` are applied. */
+export function formatSaltCaption(snapshot: ScaledRecipe, adjustments: LogAdjustment[]): string {
+  const recipe = applyAdjustments(snapshot, adjustments);
+  const parts = [
+    hasSaltBasis(recipe) && formatSaltBasis(recipe),
+    formatSaltTeaspoons(recipe.saltGrams),
+  ];
+  return parts.filter(Boolean).join(" · ") || "No weights to calculate it from";
 }
 
 function formatLineRow<Row extends SpiceRow | IngredientRow>(

@@ -9,14 +9,13 @@ import {
   type SaltRow,
   type SpiceRow,
 } from "@dabba/domain/adjustments/adjustment-rows";
-import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
 import {
   formatIngredientRow,
+  formatSaltCaption,
   formatSaltRow,
   formatSpiceRow,
 } from "@dabba/domain/adjustments/format-row";
 import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
-import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "@dabba/domain/scaling/salt";
 import { Card } from "@dabba/ui/elements/card";
 import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
@@ -83,7 +82,7 @@ export const RecipeLines = memo(function RecipeLines({
                 <RecipeRow key={row.key} {...formatIngredientRow(row)} {...getRowProps(row)} />
               ))}
               <RecipeRow
-                caption={formatSaltCaption(log)}
+                caption={formatSaltCaption(log.snapshot, log.adjustments)}
                 {...formatSaltRow(rows.salt, log.snapshot)}
                 {...getRowProps(rows.salt)}
               />
@@ -108,12 +107,3 @@ export const RecipeLines = memo(function RecipeLines({
     </>
   );
 });
-
-function formatSaltCaption({ snapshot, adjustments }: CookLog): string {
-  const recipe = applyAdjustments(snapshot, adjustments);
-  const parts = [
-    hasSaltBasis(recipe) && formatSaltBasis(recipe),
-    formatSaltTeaspoons(recipe.saltGrams),
-  ];
-  return parts.filter(Boolean).join(" · ") || "No weights to calculate it from";
-}
