@@ -2,6 +2,8 @@ import { useServices } from "@dabba/app/provider/services";
 import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 import { useMutation } from "@tanstack/react-query";
 
+export const OPEN_SETTINGS_META = { errorMessage: "Couldn't open your phone's settings." };
+
 interface PermissionDialogProps {
   title: string;
   message: string;
@@ -12,7 +14,7 @@ interface PermissionDialogProps {
 export function PermissionDialog({ title, message, onClose }: PermissionDialogProps) {
   const { systemSettings } = useServices();
   const openSettings = useMutation({
-    meta: { errorMessage: "Couldn't open your phone's settings." },
+    meta: OPEN_SETTINGS_META,
     mutationFn: () => systemSettings.open(),
     onSettled: onClose,
   });

@@ -1,9 +1,9 @@
+import { WakeLock } from "@dabba/app/components/wake-lock";
 import type { BackupStage } from "@dabba/app/services/backup/context";
 import { Button } from "@dabba/ui/elements/button";
 import { Card } from "@dabba/ui/elements/card";
 import { ProgressBar } from "@dabba/ui/elements/progress-bar";
 import { Text } from "@dabba/ui/elements/text";
-import { useKeepAwake } from "expo-keep-awake";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { View } from "react-native";
 import { TaskPage } from "./task-page";
@@ -23,8 +23,6 @@ interface ProgressPageProps {
 }
 
 export function ProgressPage({ title, task: { progress, cancel } }: ProgressPageProps) {
-  // A locked phone suspends the app, and the task with it.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const label = progress ? STAGE_LABELS[progress.stage] : "Getting ready";
   const fraction = progress?.fraction ?? 0;
 
@@ -35,6 +33,8 @@ export function ProgressPage({ title, task: { progress, cancel } }: ProgressPage
       message="Keep Dabba open. With many photos this can take a few minutes."
       actions={<Button label="Cancel" variant="secondary" onPress={cancel} />}
     >
+      {/* A locked phone suspends the app, and the task with it. */}
+      <WakeLock />
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
           <Text className="flex-1 font-semibold">{label}</Text>

@@ -1,7 +1,7 @@
+import { WakeLock } from "@dabba/app/components/wake-lock";
 import { useStepTimers } from "@dabba/app/data/step-timers/queries";
 import type { StepTimer } from "@dabba/domain/timers/step-timer";
 import { playAlertHaptic } from "@dabba/ui/utils/haptics";
-import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
@@ -19,12 +19,6 @@ export function CookEffects({ logId }: { logId: string }) {
       ))}
     </>
   );
-}
-
-function WakeLock() {
-  // Releasing the lock rejects if Android has already destroyed the activity.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 function TimerAlarm({ timer }: { timer: StepTimer }) {

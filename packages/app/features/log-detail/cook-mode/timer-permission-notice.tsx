@@ -1,3 +1,4 @@
+import { OPEN_SETTINGS_META } from "@dabba/app/components/permission-dialog";
 import type { TimerPermission } from "@dabba/app/data/step-timers/use-timer-notifications";
 import { useServices } from "@dabba/app/provider/services";
 import { Button } from "@dabba/ui/elements/button";
@@ -37,7 +38,7 @@ interface TimerPermissionNoticeProps {
 export function TimerPermissionNotice({ permission, onReturn }: TimerPermissionNoticeProps) {
   const { notifications, systemSettings } = useServices();
   const openSettings = useMutation({
-    meta: { errorMessage: "Couldn't open your phone's settings." },
+    meta: OPEN_SETTINGS_META,
     async mutationFn() {
       if (permission === "exactAlarm") await notifications.requestExactAlarmPermission();
       else await systemSettings.open().then(waitForForeground);
