@@ -2,7 +2,6 @@ import type { DeviceServices, Services } from "@dabba/app/services/services";
 import { openSqlite } from "@dabba/mobile/services/sqlite";
 import Constants from "expo-constants";
 import { createFakeConnectivity } from "../fakes/connectivity";
-import { createConsoleCrashReporter } from "../fakes/crash-reporter";
 import { createDevApi } from "../fakes/dev-api";
 import type { FakePermissions } from "../fakes/permissions";
 import { createFakeStoreClient, type FakeStoreClient } from "../fakes/store-client";
@@ -33,7 +32,6 @@ export function createDevServices(deviceServices: DevDeviceServices): DevService
   const connectivity = createFakeConnectivity();
   const storeClient = createFakeStoreClient();
   const api = createDevApi(getDevServerUrl(), connectivity);
-  const consoleReporter = createConsoleCrashReporter();
 
   function applyOptions(options: DeveloperOptions) {
     api.outcome = options.server;
@@ -53,7 +51,7 @@ export function createDevServices(deviceServices: DevDeviceServices): DevService
     crashReporter: {
       captureError(error) {
         // LogBox would cover the error state that the fault was injected to show.
-        if (!isInjectedFault(error)) consoleReporter.captureError(error);
+        if (!isInjectedFault(error)) console.error(error);
       },
     },
   };

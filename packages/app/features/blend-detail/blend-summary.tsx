@@ -1,4 +1,3 @@
-import { BlendTitle } from "@dabba/app/components/blend-title";
 import type { BlendDetail } from "@dabba/app/data/blends/repository";
 import { formatCountOrNone } from "@dabba/domain/format-count";
 import { calculateTotalMinutes, formatMinutes } from "@dabba/domain/recipe/minutes";
@@ -11,11 +10,21 @@ import { memo } from "react";
 import { View } from "react-native";
 import { VersionPicker } from "./version-picker";
 
+/** A longer name would fill a small screen at the title size. */
+const LONG_NAME_LENGTH = 36;
+
 export const BlendSummary = memo(function BlendSummary({ blend }: { blend: BlendDetail }) {
+  const isLongName = blend.name.length > LONG_NAME_LENGTH;
   const totalMinutes = calculateTotalMinutes(blend.version.recipe.steps);
   return (
     <View className="-mb-1 gap-1 px-1">
-      <BlendTitle name={blend.name} />
+      <Text
+        role="heading"
+        variant="title"
+        className={isLongName ? "text-2xl tracking-tight" : undefined}
+      >
+        {blend.name}
+      </Text>
       <View className="flex-row flex-wrap items-center gap-x-3.5">
         <VersionPicker blend={blend} />
         {totalMinutes > 0 && <Metadata icon={Clock} text={formatMinutes(totalMinutes)} />}
