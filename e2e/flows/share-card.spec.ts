@@ -30,13 +30,13 @@ function getPixelColor(image: PNGWithMetadata, x: number, y: number): string {
 
 /** Reads the pixel rows of `image` that correspond to `element` in the preview. */
 async function readRegion(image: PNGWithMetadata, element: Locator) {
-  const measure = (locator: Locator) =>
+  const measureBounds = (locator: Locator) =>
     locator.evaluate((node): DOMRect => node.getBoundingClientRect().toJSON());
-  const origin = await measure(element.page().getByRole("group", { name: "Recipe" }));
-  const { right } = await measure(element.page().getByRole("group", { name: "Summary" }));
+  const origin = await measureBounds(element.page().getByRole("group", { name: "Recipe" }));
+  const { right } = await measureBounds(element.page().getByRole("group", { name: "Summary" }));
   const toPixels = (length: number) => Math.round((length * image.width) / (right - origin.x));
 
-  const bounds = await measure(element);
+  const bounds = await measureBounds(element);
   const left = toPixels(bounds.x - origin.x);
   const top = toPixels(bounds.y - origin.y);
   const rows = Array.from({ length: toPixels(bounds.height) }, (_row, y) =>

@@ -2,12 +2,16 @@ import { setDeveloperOption } from "../support/app";
 import { sendFeedback } from "../support/feedback";
 import type { Scene } from "../support/scene";
 
-const setup = { dataSet: "empty", path: "/feedback" } as const;
+const FEEDBACK_SETUP = { dataSet: "empty", path: "/feedback" } as const;
 
 export const scenes: Scene[] = [
-  { ...setup, name: "empty", open: (page) => page.getByText("What you send appears").waitFor() },
   {
-    ...setup,
+    ...FEEDBACK_SETUP,
+    name: "empty",
+    open: (page) => page.getByText("What you send appears").waitFor(),
+  },
+  {
+    ...FEEDBACK_SETUP,
     name: "reports",
     async open(page) {
       await sendFeedback(page, "I would love a tag for blends that my children like.", "Sent");
@@ -22,7 +26,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    ...setup,
+    ...FEEDBACK_SETUP,
     name: "too-short",
     async open(page) {
       await page.getByLabel("Message").fill("Hello");
@@ -31,7 +35,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    ...setup,
+    ...FEEDBACK_SETUP,
     name: "discard",
     async open(page) {
       await page.getByLabel("Message").fill("Please add");

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { Scene } from "../support/scene";
 
-const setup = { dataSet: "empty", path: "/pro" } as const;
+const PRO_SETUP = { dataSet: "empty", path: "/pro" } as const;
 
 async function buyPro(page: Page, expectedText: string) {
   await page.getByRole("button", { name: "Buy Pro" }).click();
@@ -10,38 +10,38 @@ async function buyPro(page: Page, expectedText: string) {
 
 export const scenes: Scene[] = [
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "log-limit",
     path: "/pro?limit=logs",
     open: (page) => page.getByRole("button", { name: "Buy Pro" }).waitFor(),
   },
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "loading",
     options: { store: "slow" },
     open: (page) => page.getByText("Getting the price").waitFor(),
   },
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "offline",
     options: { network: "offline" },
     open: (page) => page.getByText("Needs a connection").waitFor(),
   },
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "refused",
     path: "/pro?limit=versions",
     options: { store: "error" },
     open: (page) => buyPro(page, "The store refused"),
   },
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "unverified",
     options: { server: "server-error" },
     open: (page) => buyPro(page, "Your purchase is safe"),
   },
   {
-    ...setup,
+    ...PRO_SETUP,
     name: "restore-code",
     options: { server: "server-error" },
     async open(page) {
@@ -51,5 +51,5 @@ export const scenes: Scene[] = [
       await page.getByText("Purchases aren't available").waitFor();
     },
   },
-  { ...setup, name: "owned", open: (page) => buyPro(page, "Your restore code") },
+  { ...PRO_SETUP, name: "owned", open: (page) => buyPro(page, "Your restore code") },
 ];

@@ -1,12 +1,12 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-interface Options {
+interface TestOptions {
   /** Console errors that a test causes on purpose, such as Chromium's report of a 404 response. */
   expectedErrorPattern: RegExp | null;
 }
 
 /** Playwright's `test`, failing on any uncaught exception or console error. */
-export const test = baseTest.extend<Options>({
+export const test = baseTest.extend<TestOptions>({
   expectedErrorPattern: [null, { option: true }],
 
   context: async ({ context, expectedErrorPattern }, use) => {

@@ -23,7 +23,7 @@ function emitState(state) {
   mockDevice.listener(state);
 }
 
-async function setUp(initialState) {
+async function startConnectivity(initialState) {
   mockDevice.state = initialState;
   const connectivity = createConnectivity();
   const listener = jest.fn();
@@ -41,13 +41,13 @@ test.each([
   [NO_NETWORK, false],
   [{ type: "unknown", isConnected: null }, true],
 ])("maps %j to isOnline %s", async (state, expected) => {
-  const { connectivity } = await setUp(state);
+  const { connectivity } = await startConnectivity(state);
 
   expect(await connectivity.isOnline()).toBe(expected);
 });
 
 test("reads a change that the device did not emit", async () => {
-  const { connectivity } = await setUp(NO_NETWORK);
+  const { connectivity } = await startConnectivity(NO_NETWORK);
 
   mockDevice.state = WIFI;
 
@@ -55,7 +55,7 @@ test("reads a change that the device did not emit", async () => {
 });
 
 test("reports a reconnection once", async () => {
-  const { listener } = await setUp(NO_NETWORK);
+  const { listener } = await startConnectivity(NO_NETWORK);
 
   emitState(CELLULAR);
   emitState(WIFI);
@@ -64,13 +64,13 @@ test("reports a reconnection once", async () => {
 });
 
 test("does not report the initial state as a reconnection", async () => {
-  const { listener } = await setUp(WIFI);
+  const { listener } = await startConnectivity(WIFI);
 
   expect(listener).not.toHaveBeenCalled();
 });
 
 test("stops reporting after unsubscribing", async () => {
-  const { listener, unsubscribe } = await setUp(NO_NETWORK);
+  const { listener, unsubscribe } = await startConnectivity(NO_NETWORK);
 
   unsubscribe();
   emitState(WIFI);
@@ -79,7 +79,7 @@ test("stops reporting after unsubscribing", async () => {
 });
 
 test("sends no reachability request", async () => {
-  await setUp(WIFI);
+  await startConnectivity(WIFI);
 
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import type { Connectivity } from "@dabba/app/services/connectivity";
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 
-/** `isConnected` is null while the state is unknown, and a request is then worth trying. */
+/** `isConnected` is null while the state is unknown, which counts as online. */
 function isOnlineState({ isConnected }: NetInfoState): boolean {
   return isConnected !== false;
 }

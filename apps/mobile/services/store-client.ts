@@ -43,8 +43,8 @@ async function connectToStore(): Promise<void> {
 }
 
 /**
- * The first outcome wins. It normally arrives through a listener, but an error can be a rejection
- * alone, and iOS only returns a transaction that the listeners have already received.
+ * Resolves with the first outcome. It normally arrives through a listener, but an error can be a
+ * rejection alone, and iOS only returns a transaction that the listeners have already received.
  */
 function requestPurchase(): Promise<PaymentResult> {
   const subscriptions: { remove(): void }[] = [];

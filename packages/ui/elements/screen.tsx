@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { mergeClasses } from "../utils/merge-classes";
 
 const FOOTER_PADDING = 12;
-/** The footer's height plus room for a field's error, kept clear above the keyboard. */
+/** The footer's height plus space for a field's error, kept clear above the keyboard. */
 const FOCUSED_FIELD_OFFSET = 124;
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { type ComponentRef, useEffect, useRef } from "react";
 import { Keyboard, type LayoutChangeEvent, type ScrollView, TextInput } from "react-native";
 
-/** Room for the hint or error under the input. */
+/** Space for the hint or error under the input. */
 const BOTTOM_MARGIN = 52;
 
 /**

@@ -5,7 +5,7 @@ import { BackupError } from "@dabba/domain/backup/backup-error";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
-/** How long a task may hold the JavaScript thread before it yields to rendering and touches. */
+/** How long a task may block the JavaScript thread before it yields to rendering and touches. */
 const TIME_SLICE_MS = 50;
 
 export interface TaskProgress {
@@ -16,7 +16,7 @@ export interface TaskProgress {
 
 /** Runs a backup or restore task with progress. `cancel` and unmounting stop it. */
 export function useBackupTask<Result, Input = void>(
-  run: (context: BackupContext, input: Input) => Promise<Result>,
+  runTask: (context: BackupContext, input: Input) => Promise<Result>,
 ) {
   const database = useDatabase();
   const { backupFiles, crashReporter, photoStorage } = useServices();
@@ -29,7 +29,7 @@ export function useBackupTask<Result, Input = void>(
     async mutationFn({ input, signal }: { input: Input; signal: AbortSignal }) {
       try {
         const startStage = createStageReporter(signal, setProgress);
-        return await run({ database, backupFiles, photoStorage, startStage }, input);
+        return await runTask({ database, backupFiles, photoStorage, startStage }, input);
       } catch (error) {
         if (signal.aborted) return null;
         if (!(error instanceof BackupError)) crashReporter.captureError(error);

@@ -17,7 +17,7 @@ import { getSaveLabel } from "./editor-labels";
 import { useDraftAutosave } from "./use-draft-autosave";
 import { useExitGuard } from "./use-exit-guard";
 
-/** Every way out of the editor: Save, or leaving with the changes discarded or kept as a draft. */
+/** Handles each exit from the editor: saving, discarding the changes or keeping a draft. */
 export function EditorFooter({ form, source }: { form: BlendForm; source: EditorSource }) {
   const { target, baseValues } = source;
   const { isChanged, isRecipeChanged } = useWatch({

@@ -44,13 +44,13 @@ export const RadarChart = memo(function RadarChart({ base, target }: CookPair) {
   );
 });
 
-interface SeriesProps {
+interface RadarSeriesProps {
   ratings: Ratings;
   radius: number;
 }
 
 /** A dashed outline. If it has gaps, rings mark its points, visible around the target's markers. */
-function BaseSeries({ ratings, radius }: SeriesProps) {
+function BaseSeries({ ratings, radius }: RadarSeriesProps) {
   const colors = useThemeColors();
   const { outlinePath, markers, isComplete } = calculateRadarSeries(ratings, radius);
   return (
@@ -64,7 +64,7 @@ function BaseSeries({ ratings, radius }: SeriesProps) {
   );
 }
 
-function TargetSeries({ ratings, radius }: SeriesProps) {
+function TargetSeries({ ratings, radius }: RadarSeriesProps) {
   const { primary } = useThemeColors();
   const { outlinePath, markers, isComplete } = calculateRadarSeries(ratings, radius);
   return (

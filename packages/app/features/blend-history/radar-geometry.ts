@@ -5,7 +5,7 @@ import { createLinePath, type Point } from "./chart-path";
 export const AXIS_LABEL_WIDTH = 80;
 
 const MAX_RADIUS = 96;
-/** The room for a label on each side of the chart, and above and below it. */
+/** The space for a label on each side of the chart, and above and below it. */
 const LABEL_MARGIN = { x: 68, y: 22 };
 const LABEL_OFFSET = { x: 6, y: 14 };
 

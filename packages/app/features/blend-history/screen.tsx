@@ -63,5 +63,6 @@ const HistoryContent = memo(function HistoryContent({
 function formatTotals(cookCount: number, versionCount: number): string {
   const versionText = formatCount(versionCount, "version");
   if (cookCount === 0) return versionText;
-  return `${formatCount(cookCount, "cook")} ${cookCount > 1 && versionCount > 1 ? "across" : "·"} ${versionText}`;
+  const separator = cookCount > 1 && versionCount > 1 ? "across" : "·";
+  return `${formatCount(cookCount, "cook")} ${separator} ${versionText}`;
 }

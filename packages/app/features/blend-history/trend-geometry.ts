@@ -40,15 +40,21 @@ export function calculateTrendGeometry(cooks: CookSummary[], axis: RatingAxis, w
   };
 }
 
-/** Labels every column if the labels fit; otherwise each version once, where there is room. */
+/** Labels every column if the labels fit; otherwise each version once, where it does not overlap. */
 function selectVersionLabels(columns: { x: number; versionNumber: number }[]) {
-  const [first, second] = columns;
-  const isDense = first && second && second.x - first.x < VERSION_LABEL_WIDTH;
+  const [firstColumn, secondColumn] = columns;
+  const isDense =
+    firstColumn && secondColumn && secondColumn.x - firstColumn.x < VERSION_LABEL_WIDTH;
   const labels: { x: number; text: string }[] = [];
   for (const { x, versionNumber } of columns) {
     const text = `v${versionNumber}`;
-    const last = labels.at(-1);
-    if (isDense && last && (text === last.text || x - last.x < VERSION_LABEL_WIDTH)) continue;
+    const previousLabel = labels.at(-1);
+    if (
+      isDense &&
+      previousLabel &&
+      (text === previousLabel.text || x - previousLabel.x < VERSION_LABEL_WIDTH)
+    )
+      continue;
     labels.push({ x, text });
   }
   return labels;

@@ -44,7 +44,7 @@ export function PreCookCheckScreen({ versionId, servings }: PreCookCheckScreenPr
     );
   }
 
-  // An open sheet holds the back button, which Pro needs while it is above this screen.
+  // An open sheet intercepts the back button, which Pro needs while it is above this screen.
   if (!useIsFocused()) return null;
   const version = versionQuery.data;
   return (

@@ -7,35 +7,47 @@ import Info from "lucide-react-native/icons/info";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ComponentProps, useEffect } from "react";
 
-const INFO = { icon: Info, tone: "muted" } as const;
-const DELAY = { icon: Clock, tone: "warning" } as const;
-const FAILURE = { icon: CircleAlert, tone: "destructive" } as const;
+const INFO_PROPS = { icon: Info, tone: "muted" } as const;
+const DELAY_PROPS = { icon: Clock, tone: "warning" } as const;
+const FAILURE_PROPS = { icon: CircleAlert, tone: "destructive" } as const;
 
 const NOTICES: Record<Exclude<BillingOutcome, "unlocked">, ComponentProps<typeof Notice>> = {
   offline: { icon: WifiOff, tone: "warning", message: "Needs a connection" },
-  timeout: { ...DELAY, message: "This is taking too long. Check your connection and try again." },
-  unavailable: { ...FAILURE, message: "Purchases aren't available right now. Try again later." },
-  cancelled: { ...INFO, message: "Cancelled. You weren't charged." },
-  pending: { ...DELAY, message: "Your payment is pending. Pro unlocks once it is approved." },
+  timeout: {
+    ...DELAY_PROPS,
+    message: "This is taking too long. Check your connection and try again.",
+  },
+  unavailable: {
+    ...FAILURE_PROPS,
+    message: "Purchases aren't available right now. Try again later.",
+  },
+  cancelled: { ...INFO_PROPS, message: "Cancelled. You weren't charged." },
+  pending: { ...DELAY_PROPS, message: "Your payment is pending. Pro unlocks once it is approved." },
   refused: {
-    ...FAILURE,
+    ...FAILURE_PROPS,
     message: "The store refused the purchase. Check your payment method and try again.",
   },
   unverified: {
-    ...DELAY,
+    ...DELAY_PROPS,
     message: "Your purchase is safe. Pro unlocks as soon as we can confirm it.",
   },
   invalid: {
-    ...FAILURE,
+    ...FAILURE_PROPS,
     message: "The store didn't confirm this purchase. If you were charged, send us feedback.",
   },
-  refunded: { ...FAILURE, message: "That purchase was refunded, so it no longer unlocks Pro." },
+  refunded: {
+    ...FAILURE_PROPS,
+    message: "That purchase was refunded, so it no longer unlocks Pro.",
+  },
   "no-purchase": {
-    ...INFO,
+    ...INFO_PROPS,
     message: "This store account hasn't bought Pro. If another one did, restore with its code.",
   },
-  "wrong-code": { ...FAILURE, message: "That code doesn't match a purchase. Check it for typos." },
-  "rate-limited": { ...DELAY, message: "Too many tries. Wait a while and try again." },
+  "wrong-code": {
+    ...FAILURE_PROPS,
+    message: "That code doesn't match a purchase. Check it for typos.",
+  },
+  "rate-limited": { ...DELAY_PROPS, message: "Too many tries. Wait a while and try again." },
 };
 
 export function OutcomeNotice({ outcome }: { outcome: BillingOutcome | undefined }) {

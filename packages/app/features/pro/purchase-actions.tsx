@@ -20,7 +20,7 @@ export function PurchaseActions() {
     void productQuery.refetch();
   }
 
-  const mainButton = match({ product, action, outcome, isPending })
+  const mainButtonProps = match({ product, action, outcome, isPending })
     .returnType<ComponentProps<typeof Button>>()
     .with({ isPending: true, action: "buy" }, () => ({ label: "Purchasing…", isLoading: true }))
     .with({ isPending: true, action: "confirm" }, () => ({ label: "Confirming…", isLoading: true }))
@@ -43,7 +43,7 @@ export function PurchaseActions() {
   return (
     <View className="gap-2">
       <OutcomeNotice outcome={outcome ?? (typeof product === "string" ? product : undefined)} />
-      <Button {...mainButton} disabled={isRestoring} />
+      <Button {...mainButtonProps} disabled={isRestoring} />
       <Text variant="secondary" className="text-center">
         One payment. No subscription.
       </Text>

@@ -10,7 +10,7 @@ export function RatingSection({ ratings }: { ratings: Ratings }) {
     <CardSection title="Taste" className="gap-2">
       {hasRating ? (
         RATING_AXES.map((axis) => (
-          <RatingRow key={axis} label={AXIS_LABELS[axis]} value={ratings[axis]} />
+          <RatingBar key={axis} label={AXIS_LABELS[axis]} value={ratings[axis]} />
         ))
       ) : (
         <CardText variant="label">Not rated</CardText>
@@ -19,7 +19,7 @@ export function RatingSection({ ratings }: { ratings: Ratings }) {
   );
 }
 
-function RatingRow({ label, value }: { label: string; value: number | undefined }) {
+function RatingBar({ label, value }: { label: string; value: number | undefined }) {
   return (
     <View
       accessible

@@ -13,7 +13,7 @@ import { useScrollAnchor } from "./use-scroll-anchor";
 
 export function ResultTab({ log }: { log: LogDetail }) {
   const diff = log.previousLog && diffCookLogs(log.previousLog, log);
-  // A rating can add a change row, which would push the next axis from under the cook's thumb.
+  // A rating can add a change row, which would shift the rating rows between two taps.
   const { scrollRef, handleScroll, handleListLayout } = useScrollAnchor(diff?.changes.length ?? 0);
 
   return (
