@@ -3,7 +3,7 @@ import { loadDataSet, openApp } from "../support/app";
 import { chooseBackup } from "../support/choose-backup";
 import { test } from "../support/test";
 
-test("a backup carries the notebook and its photos to a fresh install", async ({ page }) => {
+test("a backup restores the notebook and its photos on a fresh install", async ({ page }) => {
   await openApp(page, { dataSet: "sample", path: "/settings" });
   await page.getByRole("button", { name: "Back up, Not yet" }).click();
   const downloadPromise = page.waitForEvent("download");

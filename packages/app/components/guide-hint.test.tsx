@@ -12,7 +12,7 @@ async function createAppWithHints() {
   return app;
 }
 
-test("leads through a first cook and leaves no hint pending", async () => {
+test("shows each hint in order during a first cook, until none is pending", async () => {
   const { database, launch } = await createAppWithHints();
   await launch("/editor");
   expect(await screen.findByText(/^Tip 1 of 4/)).toBeOnTheScreen();

@@ -17,7 +17,7 @@ function listAncestors({ parent }) {
   return parent ? [parent, ...listAncestors(parent)] : [];
 }
 
-test("leaves touches to a scroll view inside it", async () => {
+test("has no touch responder above a nested scroll view", async () => {
   await renderOverlay();
 
   const responderRoles = listAncestors(screen.getByTestId("content"))

@@ -27,13 +27,13 @@ describe("backup", () => {
     return app;
   }
 
-  it("has nothing to offer for an empty notebook", async () => {
+  it("shows the empty state for an empty notebook", async () => {
     await (await createTestApp()).launch("/backup");
     expect(await screen.findByText("Nothing to back up yet")).toBeOnTheScreen();
   });
 
-  it("shares one zip file and remembers the date", async () => {
-    const { services, relaunch } = await launchBackup();
+  it("shares one zip file", async () => {
+    const { services } = await launchBackup();
     jest.setSystemTime(new Date(2027, 0, 2, 12));
 
     await pressButton("Back up now");
@@ -43,7 +43,16 @@ describe("backup", () => {
     expect(services.shareSheet.sharedFiles).toEqual([
       { uri: "file:///cache/dabba-backup-2027-01-02.zip", mimeType: "application/zip" },
     ]);
+  });
+
+  it("stores the date of the backup", async () => {
+    const { relaunch } = await launchBackup();
+    jest.setSystemTime(new Date(2027, 0, 2, 12));
+    await pressButton("Back up now");
+    await screen.findByText("Your backup is ready");
+
     await relaunch("/backup");
+
     expect(await screen.findByText("Last backed up on 2 Jan 2027")).toBeOnTheScreen();
   });
 
@@ -61,7 +70,7 @@ describe("backup", () => {
     expect(services.crashReporter.captureError).not.toHaveBeenCalled();
   });
 
-  it("says how many photos it left out", async () => {
+  it("reports the count of omitted photos", async () => {
     const { services } = await launchBackup();
     services.photoStorage.files.clear();
 
@@ -80,7 +89,7 @@ describe("backup", () => {
     expect((await getSettings(database)).lastBackupAt).toBeNull();
   });
 
-  it("names a full disk, and succeeds on retry", async () => {
+  it("reports a full disk, and succeeds on retry", async () => {
     const { services } = await launchBackup();
     jest.spyOn(services.backupFiles, "createFile").mockRejectedValueOnce(new Error("ENOSPC"));
 
@@ -105,7 +114,7 @@ describe("restore", () => {
     return app;
   }
 
-  it("shows what the file holds, then adds it to Blend List", async () => {
+  it("previews the record counts, then adds the records to Blend List", async () => {
     await chooseFile(await createSampleBackup());
     expect(await screen.findByLabelText("Logs, 8, 8 new")).toBeOnTheScreen();
 
@@ -115,7 +124,7 @@ describe("restore", () => {
     expect(await screen.findByText("Weeknight chicken curry")).toBeOnTheScreen();
   });
 
-  it("has nothing to add the second time", async () => {
+  it("offers no second restore of the same file", async () => {
     const { relaunch } = await chooseFile(await createSampleBackup());
     await pressButton("Add to my notebook");
     await screen.findByText("Backup restored");
@@ -148,7 +157,7 @@ describe("restore", () => {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
-  it("changes nothing and tells the cook if any statement fails", async () => {
+  it("changes nothing and shows an error if any statement fails", async () => {
     const { sqlite, services } = await chooseFile(await createSampleBackup());
     await screen.findByText("Add to my notebook");
     const rowsBefore = await dumpTables(sqlite);

@@ -74,7 +74,7 @@ describe("saving", () => {
     expect(await app.readBlend()).toMatchObject({ name: "Sunday curry", nextVersionNumber: 2 });
   });
 
-  test("keeps the input after a failed write, and saves it on the next try", async () => {
+  test("keeps the input after a failed write, and saves it on retry", async () => {
     const app = await createEditorApp();
     await app.openEditor();
     await fillField("Name", "Sunday curry");
@@ -170,7 +170,7 @@ describe("drafts", () => {
     expect(await app.readSettledDraft()).toBeNull();
   });
 
-  test("keeps the draft when the question to resume is cancelled", async () => {
+  test("keeps the draft when the resume dialog is cancelled", async () => {
     const app = await renameBlend();
     await pressButton("Close");
     await pressButton("Keep as draft");
@@ -190,7 +190,7 @@ describe("drafts", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Sunday curry");
   });
 
-  test("leaves without a question or a draft once every change is undone", async () => {
+  test("leaves without a confirmation or a draft once every change is undone", async () => {
     const app = await renameBlend();
     await advanceTime(AUTOSAVE_TIMEOUT_MS);
     await fillField("Name", "Weeknight curry");

@@ -19,7 +19,7 @@ async function sendMessage(text = MESSAGE) {
 }
 
 describe("form", () => {
-  test("sends the category, text and app version, then clears the text", async () => {
+  test("sends the category, text and app version", async () => {
     const { api } = await openFeedback();
 
     await pressControl("radio", "Bug report");
@@ -29,6 +29,14 @@ describe("form", () => {
     expect(api.receivedFeedback).toMatchObject([
       { category: "bug", text: MESSAGE, appVersion: "1.2.0" },
     ]);
+  });
+
+  test("clears the text after sending", async () => {
+    await openFeedback();
+
+    await sendMessage();
+
+    await screen.findByText("Sent");
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
   });
 
@@ -181,7 +189,7 @@ describe("a failed report", () => {
     expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
   });
 
-  test("does not replace unsent text without a question", async () => {
+  test("does not replace unsent text without a confirmation", async () => {
     await sendRejectedMessage();
     await fillField("Message", "Please add a timer");
 

@@ -80,7 +80,7 @@ describe("ratings and comparison", () => {
     expect(screen.getByText("27 Dec 2024")).toBeOnTheScreen();
   });
 
-  test("a first cook has nothing to be compared with", async () => {
+  test("a first cook shows no comparison", async () => {
     await openLog();
 
     expect(screen.getByText("First cook of this blend")).toBeOnTheScreen();
@@ -218,7 +218,7 @@ describe("photos", () => {
     expect(await screen.findByText("Couldn't get the photo.")).toBeOnTheScreen();
   });
 
-  test("a denied camera permission leads to the system settings", async () => {
+  test("a denied camera permission offers the system settings", async () => {
     const { permissions, systemSettings } = await openLog();
     permissions.camera = "denied";
 

@@ -22,7 +22,7 @@ async function listCardBlendNames() {
   return cards.map((card) => within(card).getByText(/^(Dal|Keema)$/).children[0]);
 }
 
-test("invites a first cook when there is no log", async () => {
+test("shows the empty state when there is no log", async () => {
   const { launch } = await createTestApp();
   await launch("/logs");
 
@@ -35,7 +35,7 @@ test("lists the newest log first", async () => {
   expect(await listCardBlendNames()).toEqual(["Keema", "Dal"]);
 });
 
-test("heads each month", async () => {
+test("shows a heading for each month", async () => {
   await launchWithTwoBlends();
 
   expect(await screen.findByRole("heading", { name: "April 2025" })).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test("searches the notes", async () => {
   expect(await listCardBlendNames()).toEqual(["Dal"]);
 });
 
-test("says so when the search matches nothing", async () => {
+test("shows the no-results state when the search matches nothing", async () => {
   await launchWithTwoBlends();
 
   await fillField("Search notes and spices", "_");

@@ -37,7 +37,7 @@ describe("offer", () => {
   test.each([
     ["/pro?limit=logs", /^You have used all 10 free logs\./],
     ["/pro?limit=versions", /^This blend has used all 3 free versions\./],
-  ])("%s says why it opened", async (url, expected) => {
+  ])("%s shows the limit that was reached", async (url, expected) => {
     await openPro(url);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -200,7 +200,7 @@ describe("restore", () => {
     expect(await findOwnedHeading()).toBeOnTheScreen();
   });
 
-  test("says when the store account has no purchase", async () => {
+  test("reports a store account without a purchase", async () => {
     await openPro();
 
     await pressButton("Restore purchase");

@@ -27,7 +27,12 @@ describe("list", () => {
       "Turmeric, Aged, Opened 24 Jun · 200 days",
       "Bay leaf, No opened date",
     ]);
-    expect(screen.getByText("3 spices · 2 need attention")).toBeOnTheScreen();
+  });
+
+  test("counts the spices that are out of stock or aged", async () => {
+    await openStock([{ name: "Bay leaf" }, AGED_TURMERIC, { name: "Zira", inStock: false }]);
+
+    expect(await screen.findByText("3 spices · 2 need attention")).toBeOnTheScreen();
   });
 
   test("marks a spice aged when it passes the threshold at midnight", async () => {

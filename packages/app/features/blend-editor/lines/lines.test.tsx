@@ -49,7 +49,7 @@ describe("spices", () => {
     expect(spices[1]).toMatchObject({ amount: "3/4", unit: "tsp", phase: "finishing" });
   });
 
-  test("keeps a typed name that the catalog knows by another", async () => {
+  test("keeps a typed alias of a catalog spice", async () => {
     await openEditor();
 
     await addSpice("jeera", "1,5", "tsp");
@@ -78,7 +78,7 @@ describe("spices", () => {
     expect((await saveRecipe()).spices[1]).toMatchObject({ name: "Amchur", stockId: null });
   });
 
-  test("empties the sheet after Add another", async () => {
+  test("resets the sheet after Add another", async () => {
     await openEditor();
     await pressButton("Add spice to powder");
     await pressButton("Haldi, in stock");
@@ -130,13 +130,21 @@ describe("spices", () => {
 });
 
 describe("ingredients", () => {
-  test("estimates the weight of a count, and accepts a correction", async () => {
+  async function enterTwoOnions() {
     await openEditor({ ingredients: [] });
     await pressButton("Add ingredient");
     await pressButton("Onion");
-
     await fillField("Amount", "2");
+  }
+
+  test("estimates the weight of a count", async () => {
+    await enterTwoOnions();
+
     expect(screen.getByText(/^2 onions ≈ 300 g/)).toBeOnTheScreen();
+  });
+
+  test("accepts a correction of an estimated weight", async () => {
+    await enterTwoOnions();
 
     await fillField("Weight", "340");
     await pressButton("Done");

@@ -68,7 +68,7 @@ test("changes a flagged ingredient into a spice", async () => {
   expect(await findButton(/^Marathi moggu 2 piece/)).toBeOnTheScreen();
 });
 
-test("asks before leaving out a flagged line", async () => {
+test("asks before omitting a flagged line", async () => {
   await pasteRecipe(buildRecipeText("pepper to taste"));
 
   await pressButton("Use this recipe");
@@ -93,7 +93,7 @@ test("asks before assuming the servings", async () => {
   expect(screen.getByText(/^The amounts will be taken as \d servings/)).toBeOnTheScreen();
 });
 
-test("replaces the lines but not the name of a filled form after a question", async () => {
+test("replaces the lines but not the name of a filled form after a confirmation", async () => {
   await pasteRecipe(buildRecipeText(), "/editor?templateId=keema");
 
   await pressButton("Use this recipe");

@@ -183,7 +183,7 @@ describe("a timer", () => {
     expect(screen.getByRole("timer")).toHaveTextContent("10:00");
   });
 
-  test("stays visible while another step's timer runs, and leads back to its step", async () => {
+  test("stays visible while another step's timer runs, and selects its step on a tap", async () => {
     const { notifications } = await openCookMode();
     await pressButton("Start timer");
     await pressButton("Next step");
@@ -196,7 +196,7 @@ describe("a timer", () => {
     expect(notifications.scheduled).toMatchObject([{ stepIndex: 0 }, { stepIndex: 1 }]);
   });
 
-  test("gives one haptic when it expires, also on the Result tab", async () => {
+  test("plays one haptic when it expires, also on the Result tab", async () => {
     await openCookMode();
     await pressButton("Start timer");
     await pressControl("tab", "Result");
