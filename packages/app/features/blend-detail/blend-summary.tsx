@@ -3,6 +3,7 @@ import { formatCountOrNone } from "@dabba/domain/format-count";
 import { calculateTotalMinutes, formatMinutes } from "@dabba/domain/recipe/minutes";
 import { Badge } from "@dabba/ui/elements/badge";
 import { Metadata } from "@dabba/ui/elements/metadata";
+import { Text } from "@dabba/ui/elements/text";
 import Archive from "lucide-react-native/icons/archive";
 import Clock from "lucide-react-native/icons/clock";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
