@@ -1,19 +1,13 @@
 import { Children, Fragment, isValidElement, memo, type PropsWithChildren } from "react";
 import { View } from "react-native";
-import { Deferred } from "./deferred";
 
 export const Separator = memo(function Separator() {
   return <View className="h-px bg-border" />;
 });
 
-interface SeparatedRowsProps extends PropsWithChildren {
-  /** The rows after this many mount after the first paint. */
-  initialRowCount?: number;
-}
-
 /** Renders its child elements with a separator between each pair. */
-export function SeparatedRows({ initialRowCount, children }: SeparatedRowsProps) {
-  const rows = Children.toArray(children)
+export function SeparatedRows({ children }: PropsWithChildren) {
+  return Children.toArray(children)
     .filter(isValidElement)
     .map((row, index) => (
       <Fragment key={row.key}>
@@ -21,6 +15,4 @@ export function SeparatedRows({ initialRowCount, children }: SeparatedRowsProps)
         {row}
       </Fragment>
     ));
-  if (initialRowCount === undefined) return rows;
-  return <Deferred fallback={rows.slice(0, initialRowCount)}>{rows}</Deferred>;
 }

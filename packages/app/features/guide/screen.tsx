@@ -3,7 +3,7 @@ import { SpiceTin } from "@dabba/app/components/spice-tin";
 import { useUpdateSettings } from "@dabba/app/data/settings/queries";
 import { HINT_IDS, type HintId } from "@dabba/domain/guide-steps";
 import { Button } from "@dabba/ui/elements/button";
-import { Deferred } from "@dabba/ui/elements/deferred";
+import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Screen, ScreenFooter } from "@dabba/ui/elements/screen";
 import { Text } from "@dabba/ui/elements/text";
 import { router } from "expo-router";
@@ -20,9 +20,7 @@ export function GuideScreen({ isFirstRun = false }: { isFirstRun?: boolean }) {
   const { pageIndex, pageWidth, showPage, scrollViewProps } = usePager();
   const isLastPage = pageIndex === GUIDE_CARDS.length - 1;
   const Header = isFirstRun ? BrandHeader : ScreenHeader;
-  const cards = GUIDE_CARDS.map((card) => (
-    <GuideCard key={card.title} {...card} width={pageWidth} />
-  ));
+  const cards = useDeferredItems(GUIDE_CARDS, 1);
 
   function closeGuide(pendingHintIds: HintId[]) {
     updateSettings.mutate({ guideDone: true, pendingHintIds });
@@ -45,7 +43,9 @@ export function GuideScreen({ isFirstRun = false }: { isFirstRun?: boolean }) {
         />
       </Header>
       <ScrollView {...scrollViewProps} role="group" aria-label="Guide" className="flex-1">
-        <Deferred fallback={cards.slice(0, 1)}>{cards}</Deferred>
+        {cards.map((card) => (
+          <GuideCard key={card.title} {...card} width={pageWidth} />
+        ))}
       </ScrollView>
       <ScreenFooter className="border-t-0 bg-background">
         <PageIndicator pageIndex={pageIndex} pageCount={GUIDE_CARDS.length} />

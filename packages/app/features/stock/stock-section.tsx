@@ -1,5 +1,6 @@
 import type { StockWithStatus } from "@dabba/domain/stock/stock-status";
 import { Card } from "@dabba/ui/elements/card";
+import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import type { ReactNode } from "react";
@@ -15,12 +16,13 @@ interface StockSectionProps extends StockRowCallbacks {
 
 /** Renders nothing if `items` is empty. */
 export function StockSection({ title, accessory, items, ...callbacks }: StockSectionProps) {
+  const mountedItems = useDeferredItems(items, ROWS_PER_SCREEN);
   if (items.length === 0) return null;
   return (
     <Section title={title} titleVariant="overline" accessory={accessory}>
       <Card className="py-1">
-        <SeparatedRows initialRowCount={ROWS_PER_SCREEN}>
-          {items.map((item) => (
+        <SeparatedRows>
+          {mountedItems.map((item) => (
             <StockRow key={item.id} {...item} {...callbacks} />
           ))}
         </SeparatedRows>

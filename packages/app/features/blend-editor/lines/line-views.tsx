@@ -17,6 +17,9 @@ export interface LineView<Line> {
   renderContent: (line: Line, index: number) => ReactNode;
 }
 
+/** The spice rows that fit on the first screen of the editor or of the import review. */
+export const INITIAL_SPICE_ROW_COUNT = 7;
+
 export const SPICE_VIEW: LineView<SpiceLine> = {
   noun: "spice",
   getLabel: (line) => `${line.name} ${formatSpiceAmount(line)}`,

@@ -1,13 +1,8 @@
+import { useIsPastFirstRender } from "@dabba/ui/elements/deferred";
 import { Icon } from "@dabba/ui/icons/icon";
 import { playSelectionHaptic } from "@dabba/ui/utils/haptics";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import {
-  type ComponentType,
-  Fragment,
-  type PropsWithChildren,
-  useCallback,
-  useDeferredValue,
-} from "react";
+import { type ComponentType, Fragment, type PropsWithChildren, useCallback } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 import type { ScrollRef } from "../use-scroll-to-error";
@@ -39,7 +34,7 @@ export function SortableLines<Line>({
   onMove,
 }: SortableLinesProps<Line>) {
   // The grid takes several times longer to mount than its rows, so it follows the first paint.
-  const isSortable = useDeferredValue(true, false);
+  const isSortable = useIsPastFirstRender();
   const moveLine = useCallback(
     (id: string, toIndex: number) => {
       const targetLine = lines[toIndex];

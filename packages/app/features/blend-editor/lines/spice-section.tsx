@@ -6,10 +6,11 @@ import { formatGrams } from "@dabba/domain/amounts/format-amount";
 import { SPICE_PHASES, type SpicePhase } from "@dabba/domain/model/recipe";
 import { calculateSpiceShares } from "@dabba/domain/proportions/spice-shares";
 import { Card } from "@dabba/ui/elements/card";
+import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { Fragment, memo, useMemo, useState } from "react";
 import { useFieldArray } from "react-hook-form";
-import { SPICE_VIEW } from "./line-views";
+import { INITIAL_SPICE_ROW_COUNT, SPICE_VIEW } from "./line-views";
 import { ListError } from "./list-error";
 import { SortableLines } from "./sortable-lines";
 import { type LineSectionProps, useLineList } from "./use-line-list";
@@ -20,13 +21,14 @@ export const SpiceSection = memo(function SpiceSection({ control, scrollRef }: L
   const { addLine, editLine, moveLine, sheetProps } = useLineList(array, SPICE_VIEW);
   const [newLinePhase, setNewLinePhase] = useState<SpicePhase>();
   const { shares, totalGrams } = calculateSpiceShares(spices);
+  const mountedSpices = useDeferredItems(spices, INITIAL_SPICE_ROW_COUNT);
   const groups = useMemo(
     () =>
       SPICE_PHASES.map((phase) => ({
         phase,
-        lines: spices.filter((line) => line.phase === phase),
+        lines: mountedSpices.filter((line) => line.phase === phase),
       })),
-    [spices],
+    [mountedSpices],
   );
 
   return (

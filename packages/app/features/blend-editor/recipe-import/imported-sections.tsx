@@ -1,14 +1,20 @@
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
-import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
+import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import type { ImportEntry } from "@dabba/domain/recipe-import/review";
 import { Card } from "@dabba/ui/elements/card";
-import { Deferred } from "@dabba/ui/elements/deferred";
+import { Deferred, useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
 import { Fragment, memo, type PropsWithChildren } from "react";
 import { Pressable, View } from "react-native";
-import { INGREDIENT_VIEW, type LineView, SPICE_VIEW, STEP_VIEW } from "../lines/line-views";
+import {
+  INGREDIENT_VIEW,
+  INITIAL_SPICE_ROW_COUNT,
+  type LineView,
+  SPICE_VIEW,
+  STEP_VIEW,
+} from "../lines/line-views";
 import type { EntrySelection } from "./entry-sheet";
 
 interface ImportedSectionsProps {
@@ -25,6 +31,7 @@ export const ImportedSections = memo(function ImportedSections({
   const spiceRows = keptEntries
     .filter((entry) => entry.kind === "spice")
     .map((entry) => ({ entry, line: entry.line, phase: entry.line.phase }));
+  const mountedSpiceRows = useDeferredItems(sortSpicesByPhase(spiceRows), INITIAL_SPICE_ROW_COUNT);
   const ingredientRows = keptEntries
     .filter((entry) => entry.kind === "ingredient")
     .map((entry) => ({ entry, line: entry.line }));
@@ -36,7 +43,7 @@ export const ImportedSections = memo(function ImportedSections({
     <>
       {spiceRows.length > 0 && (
         <ImportedSection title="Spices">
-          {groupSpicesByPhase(spiceRows).map(({ phase, lines }) => (
+          {groupSpicesByPhase(mountedSpiceRows).map(({ phase, lines }) => (
             <Fragment key={phase}>
               <PhaseHeading phase={phase} />
               <ImportedRows rows={lines} view={SPICE_VIEW} onSelect={onSelect} />

@@ -2,6 +2,7 @@ import { RatingRow } from "@dabba/app/components/rating-row";
 import { useLog, useSetRating } from "@dabba/app/data/logs/queries";
 import { RATING_AXES, type Ratings } from "@dabba/domain/model/cook-log";
 import { Card } from "@dabba/ui/elements/card";
+import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
@@ -21,12 +22,13 @@ export const RatingSection = memo(function RatingSection({
 }: RatingSectionProps) {
   // The log that the parent renders is deferred.
   const ratings = useLog(logId).data?.ratings ?? {};
+  const axes = useDeferredItems([...RATING_AXES], INITIAL_ROW_COUNT);
   const { mutate: setRating } = useSetRating(logId);
   return (
     <Section title="How did it taste?" detail="Tap again to clear">
       <Card className="py-1">
-        <SeparatedRows initialRowCount={INITIAL_ROW_COUNT}>
-          {RATING_AXES.map((axis) => (
+        <SeparatedRows>
+          {axes.map((axis) => (
             <RatingRow
               key={axis}
               axis={axis}
