@@ -1,4 +1,5 @@
 import type { Services } from "@dabba/app/services/services";
+import { DoubleTapGuard } from "@dabba/ui/elements/double-tap-guard";
 import type { PropsWithChildren } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -26,7 +27,9 @@ export function AppProvider({ services, children }: PropsWithChildren<{ services
                   <ThemeProvider>
                     <BillingProvider>
                       <FeedbackQueueProvider>
-                        <TodayProvider>{children}</TodayProvider>
+                        <TodayProvider>
+                          <DoubleTapGuard>{children}</DoubleTapGuard>
+                        </TodayProvider>
                       </FeedbackQueueProvider>
                     </BillingProvider>
                     <ToastHost />

@@ -1,8 +1,9 @@
 import { cva } from "class-variance-authority";
-import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { Icon, type IconComponent } from "../icons/icon";
 import { useThemeColors } from "../theme/theme-scope";
 import { mergeClasses } from "../utils/merge-classes";
+import { GuardedPressable, type GuardedPressableProps } from "./double-tap-guard";
 import { Text } from "./text";
 
 const getButtonClasses = cva("flex-row items-center justify-center gap-2 active:opacity-70", {
@@ -29,7 +30,7 @@ const CONTENT_COLORS = {
 
 export type ButtonVariant = keyof typeof CONTENT_COLORS;
 
-interface ButtonProps extends Omit<PressableProps, "children" | "style"> {
+interface ButtonProps extends Omit<GuardedPressableProps, "children" | "style"> {
   /** The visible text and, unless `aria-label` is given, the accessibility label. */
   label: string;
   icon?: IconComponent;
@@ -51,7 +52,7 @@ export function Button({
   const colors = useThemeColors();
   const contentColor = CONTENT_COLORS[variant];
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={label}
       aria-busy={isLoading}
@@ -76,6 +77,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
+import { type PressableProps, View, type ViewProps } from "react-native";
 import { SHADOWS } from "../theme/shadows";
 import { mergeClasses } from "../utils/merge-classes";
+import { GuardedPressable } from "./double-tap-guard";
 
 const CARD_CLASSES = "rounded-2xl bg-card p-4";
 
@@ -10,7 +11,7 @@ export function Card({ className, ...props }: Omit<ViewProps, "style">) {
 
 export function PressableCard({ className, ...props }: Omit<PressableProps, "style">) {
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       style={SHADOWS.card}
       className={mergeClasses(CARD_CLASSES, "active:opacity-70", className)}

@@ -1,7 +1,7 @@
-import { Pressable } from "react-native";
 import { Icon, type IconComponent } from "../icons/icon";
 import { mergeClasses } from "../utils/merge-classes";
 import { Card } from "./card";
+import { GuardedPressable } from "./double-tap-guard";
 import { SeparatedRows } from "./separator";
 import { Sheet, SheetBody } from "./sheet";
 import { Text } from "./text";
@@ -29,7 +29,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
             {items.map(({ icon, label, isDestructive, onSelect }) => {
               const colorClass = isDestructive ? "text-destructive-foreground" : "text-foreground";
               return (
-                <Pressable
+                <GuardedPressable
                   key={label}
                   role="button"
                   aria-label={label}
@@ -41,7 +41,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
                 >
                   <Icon as={icon} className={colorClass} />
                   <Text className={mergeClasses("flex-1 font-medium", colorClass)}>{label}</Text>
-                </Pressable>
+                </GuardedPressable>
               );
             })}
           </SeparatedRows>

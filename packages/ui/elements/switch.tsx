@@ -1,7 +1,8 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { playSelectionHaptic } from "../utils/haptics";
 import { mergeClasses } from "../utils/merge-classes";
+import { GuardedPressable } from "./double-tap-guard";
 
 const THUMB_OFFSET = 20;
 
@@ -17,7 +18,7 @@ export function Switch({ label, value, onChange }: SwitchProps) {
     transform: [{ translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: 140 }) }],
   }));
   return (
-    <Pressable
+    <GuardedPressable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -37,6 +38,6 @@ export function Switch({ label, value, onChange }: SwitchProps) {
           <View className="h-[24px] w-[24px] rounded-full bg-card" />
         </Animated.View>
       </View>
-    </Pressable>
+    </GuardedPressable>
   );
 }

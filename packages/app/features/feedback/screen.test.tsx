@@ -77,8 +77,8 @@ describe("form", () => {
     const { onClick } = screen.getByRole("button", { name: "Send" }).props;
 
     await act(() => {
-      onClick({});
-      onClick({});
+      onClick({ nativeEvent: {} });
+      onClick({ nativeEvent: {} });
     });
 
     await screen.findAllByText("Sent");

@@ -51,6 +51,7 @@ export function GuideScreen({ isFirstRun = false }: { isFirstRun?: boolean }) {
         <PageIndicator pageIndex={pageIndex} pageCount={GUIDE_CARDS.length} />
         <Button
           label={isLastPage ? "Start" : "Next"}
+          isRepeatable={!isLastPage}
           onPress={isLastPage ? startFirstBlend : () => showPage(pageIndex + 1)}
         />
       </ScreenFooter>

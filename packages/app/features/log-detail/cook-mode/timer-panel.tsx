@@ -77,6 +77,7 @@ function StartedTimer({
       ) : (
         <Button
           label="+1 min"
+          isRepeatable
           size="small"
           accessibilityHint="Adds a minute to the timer"
           variant="ghost"
