@@ -1,3 +1,4 @@
+import type { CookRequest } from "@dabba/app/data/logs/cook-plan";
 import { useCheckCookStart } from "@dabba/app/data/logs/queries";
 import { formatCookStart } from "@dabba/domain/dates/format-cook-date";
 import { Button, type ButtonVariant } from "@dabba/ui/elements/button";
@@ -6,18 +7,22 @@ import type { IconComponent } from "@dabba/ui/icons/icon";
 import { router } from "expo-router";
 import { useLimitHandler } from "./use-limit-handler";
 
-interface CookButtonProps {
+interface CookButtonProps extends CookRequest {
   label: string;
   blendId: string;
-  versionId: string;
-  servings: number;
   icon?: IconComponent;
   variant?: ButtonVariant;
   className?: string;
 }
 
 /** Checks the log limit, offers to resume an unfinished cook, and opens Pre-cook Check. */
-export function CookButton({ blendId, versionId, servings, ...buttonProps }: CookButtonProps) {
+export function CookButton({
+  blendId,
+  versionId,
+  servings,
+  sourceLogId,
+  ...buttonProps
+}: CookButtonProps) {
   const {
     data: cookingLog,
     mutate: checkCookStart,
@@ -27,7 +32,7 @@ export function CookButton({ blendId, versionId, servings, ...buttonProps }: Coo
 
   function openPreCookCheck() {
     closePrompt();
-    router.navigate({ pathname: "/pre-cook-check", params: { versionId, servings } });
+    router.navigate({ pathname: "/pre-cook-check", params: { versionId, servings, sourceLogId } });
   }
 
   function resumeCook(logId: string) {
@@ -50,7 +55,7 @@ export function CookButton({ blendId, versionId, servings, ...buttonProps }: Coo
       {cookingLog && (
         <ConfirmDialog
           title="Still cooking this?"
-          message={`The cook you ${formatCookStart(cookingLog.cookedAt, Date.now())} is not marked finished.`}
+          message={`Your last cook (${formatCookStart(cookingLog.cookedAt, Date.now())}) is not marked finished.`}
           actions={[
             { label: "Resume that cook", onPress: () => resumeCook(cookingLog.id) },
             { label: "Start another", variant: "secondary", onPress: openPreCookCheck },

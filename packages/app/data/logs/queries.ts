@@ -6,6 +6,7 @@ import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import type { Database } from "@dabba/app/db/database";
 import { useDatabase } from "@dabba/app/provider/database";
 import { useMutation } from "@tanstack/react-query";
+import { type CookRequest, findCookPlan } from "./cook-plan";
 import { findLastNote, findLog, type LogDetail } from "./detail-repository";
 import {
   type LogCursor,
@@ -17,7 +18,7 @@ import {
 import {
   deleteLog,
   finishLog,
-  type StartCookInput,
+  reopenLog,
   setComparisonResult,
   setCookedAt,
   setNote,
@@ -63,13 +64,17 @@ export function useCheckCookStart(blendId: string) {
   });
 }
 
+export function useCookPlan(request: CookRequest) {
+  return useNotebookQuery(["cook-plan", request], (database) => findCookPlan(database, request));
+}
+
 /** Resolves to the new log's id, or fails with `LimitReachedError`. */
 export function useStartCook() {
   const getIdempotencyKey = useIdempotencyKey();
   return useDatabaseMutation({
     affectedKey: NOTEBOOK_KEY,
     errorMessage: "Couldn't start cooking.",
-    write: (database, input: StartCookInput) => startCook(database, input, getIdempotencyKey()),
+    write: (database, request: CookRequest) => startCook(database, request, getIdempotencyKey()),
   });
 }
 
@@ -124,6 +129,10 @@ export function useFinishLog(logId: string) {
     await finishLog(database, logId);
     await releaseLogResources({ logIds: [logId] });
   });
+}
+
+export function useReopenLog(logId: string) {
+  return useLogMutation(logId, "Couldn't go back to cooking.", reopenLog);
 }
 
 export function useDeleteLog(logId: string) {

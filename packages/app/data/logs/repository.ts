@@ -1,8 +1,8 @@
-import { findVersion } from "@dabba/app/data/blends/version-repository";
 import { checkLogLimit } from "@dabba/app/data/limits/repository";
 import type { Database, Executor } from "@dabba/app/db/database";
 import { RecordNotFoundError } from "@dabba/app/db/errors";
-import { logPhotos, ratings, stepTimers } from "@dabba/app/db/schema/log-records";
+import { insertRows } from "@dabba/app/db/insert-rows";
+import { logAdjustments, logPhotos, ratings, stepTimers } from "@dabba/app/db/schema/log-records";
 import { cookLogs } from "@dabba/app/db/schema/notebook";
 import {
   type ComparisonResult,
@@ -10,18 +10,12 @@ import {
   type RatingAxis,
   type RatingValue,
 } from "@dabba/domain/model/cook-log";
-import { servingsSchema } from "@dabba/domain/model/recipe";
 import { countCharacters } from "@dabba/domain/model/text";
 import { getNameKey } from "@dabba/domain/name-key";
-import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
 import { and, eq, type SQL } from "drizzle-orm";
+import { type CookRequest, findCookPlan } from "./cook-plan";
 import { selectComparison } from "./log-order";
 import { buildCookLogRow } from "./log-row";
-
-export interface StartCookInput {
-  versionId: string;
-  servings: number;
-}
 
 interface RatingInput {
   axis: RatingAxis;
@@ -41,26 +35,36 @@ export interface DeletedLogs {
  */
 export function startCook(
   database: Database,
-  { versionId, servings }: StartCookInput,
+  request: CookRequest,
   logId = database.createId(),
 ): Promise<string> {
   return database.transaction(async (transaction) => {
     if ((await transaction.$count(cookLogs, eq(cookLogs.id, logId))) > 0) return logId;
     await checkLogLimit(transaction);
-    const version = await findVersion(transaction, versionId);
-    if (!version) throw new RecordNotFoundError("blend_versions", versionId);
+    const { versionId } = request;
+    const plan = await findCookPlan(transaction, request);
+    if (!plan) throw new RecordNotFoundError("blend_versions", versionId);
 
     await transaction.insert(cookLogs).values(
-      buildCookLogRow({
-        id: logId,
-        blendId: version.blendId,
-        versionId,
-        cookedAt: Date.now(),
-        status: "cooking",
-        note: "",
-        snapshot: scaleRecipe(version.recipe, servingsSchema.parse(servings)),
-      }),
+      buildCookLogRow(
+        {
+          id: logId,
+          blendId: plan.blendId,
+          versionId,
+          cookedAt: Date.now(),
+          status: "cooking",
+          note: "",
+          snapshot: plan.snapshot,
+        },
+        plan.adjustments,
+      ),
     );
+    const adjustmentRows = plan.adjustments.map((adjustment, sort) => ({
+      logId,
+      sort,
+      adjustment: { ...adjustment, id: transaction.createId() },
+    }));
+    await insertRows(transaction, logAdjustments, adjustmentRows);
     return logId;
   });
 }
@@ -114,6 +118,11 @@ export function finishLog(database: Database, logId: string): Promise<void> {
     await transaction.update(cookLogs).set({ status: "finished" }).where(eq(cookLogs.id, logId));
     await transaction.delete(stepTimers).where(eq(stepTimers.logId, logId));
   });
+}
+
+/** Undoes `finishLog`. The checklist and step position were kept; the timers were not. */
+export async function reopenLog(executor: Executor, logId: string): Promise<void> {
+  await executor.update(cookLogs).set({ status: "cooking" }).where(eq(cookLogs.id, logId));
 }
 
 export function deleteLog(database: Database, logId: string): Promise<DeletedLogs> {

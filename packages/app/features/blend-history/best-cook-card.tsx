@@ -55,7 +55,7 @@ export function BestCookCard({ blendId, bestLog, isAdjusted }: BestCookCardProps
       </Pressable>
       {isAdjusted && (
         <Text variant="secondary" className="px-1">
-          You changed some amounts that day. Open the log to see what really went in.
+          You changed some amounts that day. Cooking it again keeps those changes.
         </Text>
       )}
       <CookButton
@@ -64,6 +64,7 @@ export function BestCookCard({ blendId, bestLog, isAdjusted }: BestCookCardProps
         blendId={blendId}
         versionId={bestLog.versionId}
         servings={bestLog.servings}
+        sourceLogId={bestLog.id}
       />
     </Card>
   );

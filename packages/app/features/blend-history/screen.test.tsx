@@ -45,6 +45,18 @@ describe("best cook", () => {
     });
   });
 
+  test("repeats its adjustments", async () => {
+    const { database, blend, openHistory } = await createHistoryApp();
+    const adjustments = [{ target: "salt", saltGrams: "14" }];
+    await setBestLog(database, await seedCookLog(database, blend, { adjustments }), true);
+    await openHistory();
+
+    await pressButton("Cook this again");
+    await pressButton("Continue");
+
+    expect(await screen.findByRole("checkbox", { name: "Salt 14.0 g" })).toBeOnTheScreen();
+  });
+
   test("explains how to mark one", async () => {
     await openThreeCooks();
     expect(await screen.findByText("No best cook yet")).toBeOnTheScreen();

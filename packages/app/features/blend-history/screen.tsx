@@ -1,3 +1,4 @@
+import { BlendTitle } from "@dabba/app/components/blend-title";
 import { QueryContent } from "@dabba/app/components/query-content";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
 import { useBlendHistory } from "@dabba/app/data/blend-history/queries";
@@ -39,9 +40,7 @@ const HistoryContent = memo(function HistoryContent({
   return (
     <ScreenBody>
       <View className="gap-0.5 px-1">
-        <Text role="heading" variant="title">
-          {blend.name}
-        </Text>
+        <BlendTitle name={blend.name} />
         <Text variant="secondary">{formatTotals(cooks.length, blend.versions.length)}</Text>
       </View>
       {latestCook ? (

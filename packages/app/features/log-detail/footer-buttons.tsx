@@ -5,13 +5,13 @@ import { Button } from "@dabba/ui/elements/button";
 import { router } from "expo-router";
 import GitBranch from "lucide-react-native/icons/git-branch";
 
-export function FinishButton({ logId, onFinished }: { logId: string; onFinished: () => void }) {
+export function FinishButton({ logId }: { logId: string }) {
   const finishLog = useFinishLog(logId);
   return (
     <Button
       label="Mark finished"
       isLoading={finishLog.isPending}
-      onPress={() => finishLog.mutate(undefined, { onSuccess: onFinished })}
+      onPress={() => finishLog.mutate()}
     />
   );
 }

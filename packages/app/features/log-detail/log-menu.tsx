@@ -1,5 +1,5 @@
 import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
-import { useDeleteLog } from "@dabba/app/data/logs/queries";
+import { useDeleteLog, useReopenLog } from "@dabba/app/data/logs/queries";
 import { goBack } from "@dabba/app/navigation/go-back";
 import { formatCount } from "@dabba/domain/format-count";
 import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
@@ -8,6 +8,7 @@ import { type MenuItem, MenuSheet } from "@dabba/ui/elements/menu-sheet";
 import { router } from "expo-router";
 import Calendar from "lucide-react-native/icons/calendar";
 import ChartPie from "lucide-react-native/icons/chart-pie";
+import CookingPot from "lucide-react-native/icons/cooking-pot";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -16,15 +17,22 @@ import { useNoteDraft } from "./result/note-draft";
 
 export function LogMenu({ log }: { log: LogDetail }) {
   const [overlay, setOverlay] = useState<"menu" | "date" | "delete" | null>(null);
+  const reopenLog = useReopenLog(log.id);
   const closeOverlay = () => setOverlay(null);
 
+  const reopenItem = {
+    icon: CookingPot,
+    label: "Back to cooking",
+    onSelect: () => reopenLog.mutate(),
+  };
   const items: MenuItem[] = [
+    ...(log.status === "finished" ? [reopenItem] : []),
     { icon: Calendar, label: "Change cook date", onSelect: () => setOverlay("date") },
     {
       icon: ChartPie,
       label: "Open blend",
       onSelect: () =>
-        router.navigate({
+        router.dismissTo({
           pathname: "/blends/[blendId]",
           params: { blendId: log.blendId, versionId: log.versionId },
         }),

@@ -26,6 +26,15 @@ describe("status", () => {
     expect(screen.getByRole("tab", { name: "Recipe" })).toBeSelected();
   });
 
+  test("Back to cooking returns a finished log to its checklist", async () => {
+    await openLog({ status: "finished" });
+
+    await pressButton("More actions");
+    await pressButton("Back to cooking");
+
+    expect(await screen.findByRole("checkbox", { name: "Cumin 1 tsp" })).toBeOnTheScreen();
+  });
+
   test("Mark finished moves to Result and offers Improve", async () => {
     await openLog({ status: "cooking" });
 

@@ -18,6 +18,7 @@ import { LogDetailSkeleton } from "./skeleton";
 
 const TABS = ["recipe", "result"] as const;
 const TAB_LABELS = { recipe: "Recipe", result: "Result" };
+const DEFAULT_TABS = { cooking: "recipe", finished: "result" } as const;
 
 export function LogDetailScreen({ logId }: { logId: string }) {
   return (
@@ -45,7 +46,12 @@ function DeferredLogContent({ log }: { log: LogDetail }) {
 
 const LogContent = memo(function LogContent({ log }: { log: LogDetail }) {
   const isCooking = log.status === "cooking";
-  const [tab, setTab] = useState<(typeof TABS)[number]>(isCooking ? "recipe" : "result");
+  const [tab, setTab] = useState<(typeof TABS)[number]>(DEFAULT_TABS[log.status]);
+  const [previousStatus, setPreviousStatus] = useState(log.status);
+  if (log.status !== previousStatus) {
+    setPreviousStatus(log.status);
+    setTab(DEFAULT_TABS[log.status]);
+  }
 
   return (
     <>
@@ -71,7 +77,7 @@ const LogContent = memo(function LogContent({ log }: { log: LogDetail }) {
               isStepCardShown={tab === "recipe"}
               onStepSelected={() => setTab("recipe")}
             />
-            <FinishButton logId={log.id} onFinished={() => setTab("result")} />
+            <FinishButton logId={log.id} />
           </>
         ) : (
           <ImproveButton logId={log.id} blendId={log.blendId} />
