@@ -32,7 +32,11 @@ function createQueryClient(crashReporter: CrashReporter): QueryClient {
       onError: (error, _variables, _context, { meta }) => {
         if (!meta?.errorMessage || error instanceof LimitReachedError) return;
         crashReporter.captureError(error);
-        toast.error(meta.errorMessage, { description: describeFailure(error) });
+        // With the message as its id, a repeated failure updates its toast instead of adding one.
+        toast.error(meta.errorMessage, {
+          id: meta.errorMessage,
+          description: describeFailure(error),
+        });
       },
     }),
   });
