@@ -1,7 +1,8 @@
 import Fraction from "fraction.js";
+import { formatAmountInput } from "../amounts/format-amount";
 import { groupBy } from "../group-by";
 import { type Amount, sumAmounts, toAmount, toFraction } from "../model/amount";
-import type { SpiceLine, SpiceUnit } from "../model/recipe";
+import type { ScaledSpiceLine, SpiceLine, SpiceUnit } from "../model/recipe";
 import { getNameKey } from "../name-key";
 
 interface SpiceTotal {
@@ -68,4 +69,14 @@ export function formatSharePercent(fraction: number): string {
   if (percent === 0) return "< 1%";
   if (percent === 100 && fraction < 1) return "> 99%";
   return `${percent}%`;
+}
+
+/** Lists the lines in pieces as the cook counts them: "Green cardamom 4, Bay leaf 1". */
+export function formatPieces(spices: readonly ScaledSpiceLine[]): string {
+  const lines = spices
+    .filter((line) => line.unit === "piece")
+    .map(({ name, roundedAmount }) => ({ name, amount: roundedAmount }));
+  return sumByName(lines)
+    .map(({ name, amount }) => `${name} ${formatAmountInput(amount, "piece")}`)
+    .join(", ");
 }

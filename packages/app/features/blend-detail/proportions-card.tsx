@@ -1,8 +1,12 @@
 import { SpiceChart } from "@dabba/app/components/spice-chart";
 import { SpiceDot } from "@dabba/app/components/spice-dot";
 import { formatGrams } from "@dabba/domain/amounts/format-amount";
-import type { SpiceLine } from "@dabba/domain/model/recipe";
-import { calculateSpiceShares, formatSharePercent } from "@dabba/domain/proportions/spice-shares";
+import type { ScaledSpiceLine, SpiceLine } from "@dabba/domain/model/recipe";
+import {
+  calculateSpiceShares,
+  formatPieces,
+  formatSharePercent,
+} from "@dabba/domain/proportions/spice-shares";
 import { Card } from "@dabba/ui/elements/card";
 import { Separator } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
@@ -16,12 +20,13 @@ const MIN_LEGEND_WIDTH = 148;
 
 interface ProportionsCardProps {
   spices: SpiceLine[];
-  /** Gives the total weight. The shares and the ratio do not depend on the servings. */
-  scaledSpices: SpiceLine[];
+  /** Gives the total weight and the pieces. Shares and ratio do not depend on the servings. */
+  scaledSpices: ScaledSpiceLine[];
 }
 
 export function ProportionsCard({ spices, scaledSpices }: ProportionsCardProps) {
   const { shares, totalGrams } = calculateSpiceShares(scaledSpices);
+  const piecesText = formatPieces(scaledSpices);
   return (
     <Card className="gap-3">
       {shares.length > 0 && (
@@ -41,6 +46,11 @@ export function ProportionsCard({ spices, scaledSpices }: ProportionsCardProps) 
         </>
       )}
       <RatioSummary spices={spices} />
+      {piecesText ? (
+        <Text variant="label" className="-mt-1.5">
+          By the piece: {piecesText}
+        </Text>
+      ) : null}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import { RatioLine } from "@dabba/app/components/ratio-line";
-import { formatAmountInput } from "@dabba/domain/amounts/format-amount";
 import type { SpiceLine } from "@dabba/domain/model/recipe";
 import { calculateSpiceShares } from "@dabba/domain/proportions/spice-shares";
 import { Text } from "@dabba/ui/elements/text";
@@ -7,10 +6,7 @@ import { memo } from "react";
 import { View } from "react-native";
 
 export const RatioSummary = memo(function RatioSummary({ spices }: { spices: SpiceLine[] }) {
-  const { shares, pieces } = calculateSpiceShares(spices);
-  const pieceTexts = pieces.map(
-    ({ name, amount }) => `${name} ${formatAmountInput(amount, "piece")}`,
-  );
+  const { shares } = calculateSpiceShares(spices);
   return (
     <View className="gap-1.5">
       <Text role="heading" variant="overline">
@@ -24,7 +20,6 @@ export const RatioSummary = memo(function RatioSummary({ spices }: { spices: Spi
           spoon or gram.
         </Text>
       )}
-      {pieces.length > 0 && <Text variant="label">By the piece: {pieceTexts.join(", ")}</Text>}
     </View>
   );
 });

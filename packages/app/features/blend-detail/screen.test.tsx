@@ -52,6 +52,18 @@ describe("recipe", () => {
     expect(screen.queryByRole("img", { name: /^Spice chart/ })).toBeNull();
   });
 
+  test("scales the spices that are listed by the piece", async () => {
+    const { openBlend } = await createBlendApp({
+      baseServings: 2,
+      spices: [buildSpiceLine({ name: "Cloves", amount: "3", unit: "piece" })],
+    });
+    await openBlend();
+
+    await pressButton("Increase servings");
+
+    expect(screen.getByText("By the piece: Cloves 5")).toBeOnTheScreen();
+  });
+
   test("stops the stepper at one serving", async () => {
     const { openBlend } = await createBlendApp({ baseServings: 2 });
     await openBlend();

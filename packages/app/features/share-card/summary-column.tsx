@@ -3,7 +3,7 @@ import { formatSaltGrams } from "@dabba/domain/amounts/format-amount";
 import { isZeroAmount } from "@dabba/domain/model/amount";
 import type { ScaledRecipe } from "@dabba/domain/model/recipe";
 import { calculateTotalMinutes, formatMinutes } from "@dabba/domain/recipe/minutes";
-import { formatSaltBasis, hasSaltBasis, NO_SALT_BASIS_MESSAGE } from "@dabba/domain/scaling/salt";
+import { formatSaltBasis, hasSaltBasis } from "@dabba/domain/scaling/salt";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { CardContent } from "./card-content";
@@ -55,14 +55,13 @@ function SaltStatistic({ recipe }: { recipe: ScaledRecipe }) {
     return <Statistic title="Salt" value={value} detail={formatSaltBasis(recipe)} />;
   }
   // An adjustment can set the salt of a log that has no counted weight.
-  if (!isZeroAmount(recipe.saltGrams)) return <Statistic title="Salt" value={value} />;
-  return <Statistic title="Salt" detail={NO_SALT_BASIS_MESSAGE} />;
+  return isZeroAmount(recipe.saltGrams) ? null : <Statistic title="Salt" value={value} />;
 }
 
-function Statistic({ title, value, detail }: { title: string; value?: string; detail?: string }) {
+function Statistic({ title, value, detail }: { title: string; value: string; detail?: string }) {
   return (
     <CardSection title={title}>
-      {value ? <CardText className="font-semibold text-xl">{value}</CardText> : null}
+      <CardText className="font-semibold text-xl">{value}</CardText>
       {detail ? <CardText variant="label">{detail}</CardText> : null}
     </CardSection>
   );
