@@ -72,12 +72,14 @@ function SheetForm<Values extends FieldValues, Output>({
   header,
   isDirtyRef,
   onSubmit,
+  onClose,
   onAddAnother,
   secondaryAction,
   children,
 }: FormSheetProps<Values, Output> & { isDirtyRef: Ref<boolean> }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialValues });
   const { isDirty } = form.formState;
+  const [hasAddedOutput, setHasAddedOutput] = useState(false);
   useImperativeHandle(isDirtyRef, () => isDirty, [isDirty]);
 
   async function submitAndReset() {
@@ -85,6 +87,12 @@ function SheetForm<Values extends FieldValues, Output>({
     if (!schema.safeParse(form.getValues()).success) return;
     form.setFocus(firstFieldName);
     form.reset(undefined, { keepFieldsRef: true });
+    setHasAddedOutput(true);
+  }
+
+  function submitOrClose() {
+    if (hasAddedOutput && !isDirty) onClose();
+    else void form.handleSubmit((output) => onSubmit(output))();
   }
 
   return (
@@ -102,11 +110,7 @@ function SheetForm<Values extends FieldValues, Output>({
               onPress={submitAndReset}
             />
           )}
-          <Button
-            label="Done"
-            className="min-w-[136px] grow"
-            onPress={() => form.handleSubmit((output) => onSubmit(output))()}
-          />
+          <Button label="Done" className="min-w-[136px] grow" onPress={submitOrClose} />
         </>
       }
     >

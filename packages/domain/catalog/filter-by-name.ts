@@ -10,8 +10,9 @@ function getMatchRank({ name, otherNames }: NamedItem, queryKey: string): number
   const nameKey = getNameKey(name);
   const otherKeys = otherNames.map(getNameKey);
   const hasWordPrefix = (key: string) => ` ${key}`.includes(` ${queryKey}`);
+  const isPluralOfName = [`${nameKey}s`, `${nameKey}es`].includes(queryKey);
   return [
-    nameKey.startsWith(queryKey) || otherKeys.includes(queryKey),
+    nameKey.startsWith(queryKey) || otherKeys.includes(queryKey) || isPluralOfName,
     hasWordPrefix(nameKey),
     otherKeys.some(hasWordPrefix),
     nameKey.includes(queryKey),

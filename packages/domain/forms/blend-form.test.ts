@@ -70,3 +70,13 @@ test("marks the name of a duplicate only if the result is a valid name", () => {
   expect(formatDuplicateName("Keema")).toBe("Keema copy");
   expect(formatDuplicateName("a".repeat(56))).toHaveLength(56);
 });
+
+test.each(["1%", "1 % ", "１％"])("accepts the salt percentage %j", (saltPercent) => {
+  expect(blendFormSchema.parse({ ...values, saltPercent }).saltPercent).toBe("1");
+});
+
+test("rejects a name of zero-width characters", () => {
+  expect(getMessages(blendFormSchema, { ...values, name: "\u200B" })).toEqual({
+    name: "Enter a name",
+  });
+});

@@ -16,10 +16,15 @@ import { createAmountFieldSchema } from "./amount-field";
 /** Parses the editor's values into a `NamedRecipe`. */
 export const blendFormSchema = recipeSchema.extend({
   name: nameSchema,
-  saltPercent: createAmountFieldSchema({
-    schema: recipeSchema.shape.saltPercent,
-    requiredMessage: "Enter a percentage",
-  }),
+  saltPercent: z
+    .string()
+    .transform((text) => text.trim().replace(/[%％]$/, ""))
+    .pipe(
+      createAmountFieldSchema({
+        schema: recipeSchema.shape.saltPercent,
+        requiredMessage: "Enter a percentage",
+      }),
+    ),
 });
 
 /** A stored draft is unfinished, so its text fields and list lengths are not checked. */

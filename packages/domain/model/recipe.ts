@@ -22,7 +22,13 @@ function createListSchema<Line extends z.ZodType>(lineSchema: Line, pluralNoun: 
     .max(MAX_LINE_COUNT, `A blend can have up to ${MAX_LINE_COUNT} ${pluralNoun}`);
 }
 
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1, "Enter a name");
+/** Matches any character except whitespace and the zero-width ones that pasted text can carry. */
+const VISIBLE_CHARACTER = /[^\s\u200B-\u200F\u2060]/;
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH).regex(
+  VISIBLE_CHARACTER,
+  "Enter a name",
+);
 export const servingsSchema = z
   .int(`Choose ${MIN_SERVINGS} to ${MAX_SERVINGS} servings`)
   .min(MIN_SERVINGS)

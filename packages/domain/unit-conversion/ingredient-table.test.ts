@@ -29,3 +29,10 @@ test("suggests the most common ingredients for an empty query", () => {
   const names = suggestIngredients("").map(({ name }) => name);
   expect(names.slice(0, 3)).toEqual(["Onion", "Tomato", "Garlic"]);
 });
+
+test.each([
+  ["onions", "Onion"],
+  ["Tomatoes", "Tomato"],
+])("suggests the singular of %j first", (query, expected) => {
+  expect(suggestIngredients(query)[0].name).toBe(expected);
+});

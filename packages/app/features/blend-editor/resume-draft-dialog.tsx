@@ -4,6 +4,8 @@ import { ConfirmDialog } from "@dabba/ui/elements/confirm-dialog";
 
 interface ResumeDraftDialogProps {
   name: string;
+  /** The version that the draft started from. Undefined for a new blend. */
+  versionNumber: number | undefined;
   updatedAt: number;
   onResume: () => void;
   onDiscard: () => void;
@@ -12,11 +14,13 @@ interface ResumeDraftDialogProps {
 /** Cancelling closes the editor and keeps the draft. */
 export function ResumeDraftDialog({
   name,
+  versionNumber,
   updatedAt,
   onResume,
   onDiscard,
 }: ResumeDraftDialogProps) {
-  const subject = name.trim() ? `“${name.trim()}”` : "an unnamed blend";
+  const blendText = name.trim() ? `“${name.trim()}”` : "an unnamed blend";
+  const subject = versionNumber ? `version ${versionNumber} of ${blendText}` : blendText;
   const date = formatWeekdayDate(updatedAt, Date.now());
   return (
     <ConfirmDialog

@@ -42,6 +42,7 @@ const ResumableEditor = memo(function ResumableEditor({ source, draft }: EditorC
       {draft && draftChoice === null && (
         <ResumeDraftDialog
           name={draft.formValues.name}
+          versionNumber={draft.source.blend?.version.number}
           updatedAt={draft.updatedAt}
           onResume={() => setDraftChoice("resume")}
           onDiscard={discardDraft}

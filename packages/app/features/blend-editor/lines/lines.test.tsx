@@ -89,6 +89,17 @@ describe("spices", () => {
     expect(screen.getByLabelText("Spice")).toHaveDisplayValue("");
   });
 
+  test("closes on Done when nothing was entered after Add another", async () => {
+    await openEditor();
+    await pressButton("Add spice to powder");
+    await pressButton("Haldi, in stock");
+    await pressButton("Add another");
+
+    await pressButton("Done");
+
+    expect(screen.queryByLabelText("Spice")).toBeNull();
+  });
+
   test("rejects an ambiguous amount", async () => {
     await openEditor();
 
