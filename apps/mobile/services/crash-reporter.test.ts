@@ -4,6 +4,8 @@ import { createCrashReporter } from "./crash-reporter";
 
 // Sentry's JavaScript runs for real. Its native bridge, which would send the events, is mocked.
 jest.mock("@sentry/react-native/dist/js/wrapper");
+// This cache starts an interval on import, which would outlive the test run.
+jest.mock("@sentry/react-native/dist/js/utils/AsyncExpiringMap");
 
 const DSN = "https://key@sentry.invalid/1";
 
