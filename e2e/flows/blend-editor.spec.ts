@@ -12,6 +12,8 @@ async function getBox(row: Locator) {
 }
 
 async function dragRowBelow(page: Page, row: Locator, targetRow: Locator) {
+  // Sortable rows replace the first render's plain ones. Gesture Handler then styles their handles.
+  await row.locator("..").locator('[style*="touch-action"]').first().waitFor({ state: "attached" });
   await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
   await row.hover();
   const box = await getBox(row);
