@@ -1,4 +1,4 @@
-import { Text } from "@dabba/ui/elements/text";
+import { RowText } from "@dabba/ui/elements/text";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -21,13 +21,13 @@ export function LineRow({ name, amount, leading, badge }: LineRowProps) {
       {leading}
       {badge ? (
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text className="shrink">{name}</Text>
+          <RowText className="shrink">{name}</RowText>
           {badge}
         </View>
       ) : (
-        <Text className="flex-1">{name}</Text>
+        <RowText className="flex-1">{name}</RowText>
       )}
-      <Text className="max-w-[50%] text-right font-semibold">{amount}</Text>
+      <RowText className="max-w-[50%] text-right font-semibold">{amount}</RowText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { Pressable } from "react-native";
 import { Icon, type IconComponent } from "../icons/icon";
 import { IconCircle } from "../icons/icon-circle";
-import { Text } from "./text";
+import { RowText } from "./text";
 
 interface ListRowProps {
   icon: IconComponent;
@@ -21,11 +21,11 @@ export function ListRow({ icon, label, value, onPress }: ListRowProps) {
       className="min-h-[56px] flex-row items-center gap-3 py-2 active:opacity-60"
     >
       <IconCircle icon={icon} />
-      <Text className="shrink grow">{label}</Text>
+      <RowText className="shrink grow">{label}</RowText>
       {value ? (
-        <Text variant="secondary" className="max-w-[45%] text-right">
+        <RowText variant="secondary" className="max-w-[45%] text-right">
           {value}
-        </Text>
+        </RowText>
       ) : null}
       <Icon as={ChevronRight} size={18} className="text-muted-foreground" />
     </Pressable>

@@ -24,7 +24,11 @@ export function Section({
         <Text role="heading" variant={titleVariant} className="max-w-full grow">
           {title}
         </Text>
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="secondary" className="max-w-full">
+            {detail}
+          </Text>
+        ) : null}
         {accessory}
       </View>
       {children}

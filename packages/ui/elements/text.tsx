@@ -32,3 +32,8 @@ export const Text = memo(function Text({ variant, className, ...props }: TextPro
     />
   );
 });
+
+/** Text that shares its row with a value. Above this scale, single words would break in two. */
+export function RowText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={1.5} {...props} />;
+}

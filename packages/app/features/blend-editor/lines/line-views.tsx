@@ -5,7 +5,7 @@ import { isZeroAmount } from "@dabba/domain/model/amount";
 import type { IngredientLine, SpiceLine, Step } from "@dabba/domain/model/recipe";
 import { formatMinutes } from "@dabba/domain/recipe/minutes";
 import { Badge } from "@dabba/ui/elements/badge";
-import { Text } from "@dabba/ui/elements/text";
+import { RowText, Text } from "@dabba/ui/elements/text";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -26,8 +26,8 @@ export const SPICE_VIEW: LineView<SpiceLine> = {
   renderContent: (line) => (
     <>
       <SpiceDot name={line.name} />
-      <Text className="flex-1">{line.name}</Text>
-      <Text className="max-w-[50%] text-right font-semibold">{formatSpiceAmount(line)}</Text>
+      <RowText className="flex-1">{line.name}</RowText>
+      <RowText className="max-w-[50%] text-right font-semibold">{formatSpiceAmount(line)}</RowText>
     </>
   ),
 };
@@ -40,14 +40,14 @@ export const INGREDIENT_VIEW: LineView<IngredientLine> = {
   },
   renderContent: ({ name, grams, countsForSalt }) =>
     isZeroAmount(grams) ? (
-      <Text className="flex-1">{name}</Text>
+      <RowText className="flex-1">{name}</RowText>
     ) : (
       <>
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text className="shrink">{name}</Text>
+          <RowText className="shrink">{name}</RowText>
           {countsForSalt && <Badge icon={Check} label="Salt" />}
         </View>
-        <Text className="min-w-[46px] text-right font-semibold">{formatGrams(grams)}</Text>
+        <RowText className="min-w-[46px] text-right font-semibold">{formatGrams(grams)}</RowText>
       </>
     ),
 };

@@ -13,7 +13,8 @@ const EXAMPLE_RATINGS: Ratings = { heat: 4, sourness: 2, saltiness: 3, richness:
 
 export function RateIllustration() {
   const { rowCount } = useIllustrationSize();
-  const isSingleLine = useWindowDimensions().width >= MIN_SINGLE_LINE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleLine = width >= MIN_SINGLE_LINE_WIDTH * fontScale;
   const axisCount = isSingleLine ? rowCount + 2 : Math.min(rowCount, 4);
   const [ratings, setRatings] = useState(EXAMPLE_RATINGS);
   return (

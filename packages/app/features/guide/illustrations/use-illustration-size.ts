@@ -13,7 +13,8 @@ const MAX_CHART_SIZE = 128;
 /** Fits an illustration, a chart above a card of rows, to the height of the window. */
 export function useIllustrationSize() {
   const { top, bottom } = useSafeAreaInsets();
-  const height = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = windowHeight - top - bottom - RESERVED_HEIGHT * fontScale;
   const fittingRowCount = Math.floor((height - PREFERRED_CHART_SIZE) / ROW_HEIGHT);
   const rowCount = Math.min(Math.max(fittingRowCount, MIN_ROW_COUNT), MAX_ROW_COUNT);
   const remainingHeight = height - rowCount * ROW_HEIGHT;

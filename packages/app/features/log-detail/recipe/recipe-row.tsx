@@ -4,7 +4,7 @@ import type { RowText } from "@dabba/domain/adjustments/format-row";
 import { Badge } from "@dabba/ui/elements/badge";
 import { Button } from "@dabba/ui/elements/button";
 import { CheckboxRow } from "@dabba/ui/elements/checkbox-row";
-import { Text } from "@dabba/ui/elements/text";
+import { RowText, Text } from "@dabba/ui/elements/text";
 import { Icon } from "@dabba/ui/icons/icon";
 import { mergeClasses } from "@dabba/ui/utils/merge-classes";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -34,11 +34,13 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
   const indentClasses = [isSpice && "pl-6", onCheck && "pl-10"];
 
   const nameContent = (
-    <Text className={mergeClasses("flex-1", textClasses, isOmitted && "line-through")}>{name}</Text>
+    <RowText className={mergeClasses("flex-1", textClasses, isOmitted && "line-through")}>
+      {name}
+    </RowText>
   );
   const amountContent = (
     <>
-      <Text
+      <RowText
         className={mergeClasses(
           "shrink text-right font-semibold",
           !onCheck && "max-w-[35%]",
@@ -46,7 +48,7 @@ export const RecipeRow = memo(function RecipeRow(props: RecipeRowProps) {
         )}
       >
         {amountText}
-      </Text>
+      </RowText>
       <Icon as={Pencil} size={15} className="text-primary" />
     </>
   );
