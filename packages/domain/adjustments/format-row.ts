@@ -9,7 +9,7 @@ import { formatSaltBasis, formatSaltTeaspoons, hasSaltBasis } from "../scaling/s
 import type { IngredientRow, SaltRow, SpiceRow } from "./adjustment-rows";
 import { applyAdjustments } from "./apply-adjustments";
 
-export interface RowText {
+export interface FormattedRow {
   name: string;
   /** What went in: "3 tsp", "Left out", or "" for a line without an amount. */
   amountText: string;
@@ -19,18 +19,18 @@ export interface RowText {
 
 const UNPLANNED_TEXT = "Not in the recipe";
 
-export function formatSpiceRow(row: SpiceRow): RowText {
+export function formatSpiceRow(row: SpiceRow): FormattedRow {
   return formatLineRow(row, formatScaledSpiceAmount);
 }
 
-export function formatIngredientRow(row: IngredientRow): RowText {
+export function formatIngredientRow(row: IngredientRow): FormattedRow {
   return formatLineRow(row, formatScaledIngredientGrams);
 }
 
 export function formatSaltRow(
   { planned, actual, adjustment }: SaltRow,
   snapshot: ScaledRecipe,
-): RowText {
+): FormattedRow {
   const isPlanned = hasSaltBasis(snapshot);
   const plannedText = isPlanned ? `Planned ${formatSaltGrams(planned)}` : UNPLANNED_TEXT;
   return {
@@ -53,7 +53,7 @@ export function formatSaltCaption(snapshot: ScaledRecipe, adjustments: LogAdjust
 function formatLineRow<Row extends SpiceRow | IngredientRow>(
   { line: { name }, planned, actual, adjustment }: Row,
   formatAmount: (line: Row["line"]) => string,
-): RowText {
+): FormattedRow {
   const amountText = actual ? formatAmount(actual) : "Left out";
   if (!adjustment) return { name, amountText, plannedText: null };
   if (!planned) return { name, amountText, plannedText: UNPLANNED_TEXT };

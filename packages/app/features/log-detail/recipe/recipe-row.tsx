@@ -1,6 +1,6 @@
 import { SpiceDot } from "@dabba/app/components/spice-dot";
 import type { LineCheck } from "@dabba/app/data/cook-progress/queries";
-import type { RowText } from "@dabba/domain/adjustments/format-row";
+import type { FormattedRow } from "@dabba/domain/adjustments/format-row";
 import { Badge } from "@dabba/ui/elements/badge";
 import { Button } from "@dabba/ui/elements/button";
 import { CheckboxRow } from "@dabba/ui/elements/checkbox-row";
@@ -12,7 +12,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 
-interface RecipeRowProps extends RowText {
+interface RecipeRowProps extends FormattedRow {
   lineKey: string;
   /** Secondary text under the line. */
   caption?: string;
