@@ -47,10 +47,6 @@ export function useLog(logId: string) {
   return useNotebookQuery(getLogKey(logId), (database) => findLog(database, logId));
 }
 
-export function useLastNote(blendId: string) {
-  return useNotebookQuery(["last-note", blendId], (database) => findLastNote(database, blendId));
-}
-
 /** Resolves to the blend's latest unfinished log, if any, or fails with `LimitReachedError`. */
 export function useCheckCookStart(blendId: string) {
   const database = useDatabase();
@@ -64,8 +60,12 @@ export function useCheckCookStart(blendId: string) {
   });
 }
 
+/** Includes the blend's last note, so that the sheet renders both at once. */
 export function useCookPlan(request: CookRequest) {
-  return useNotebookQuery(["cook-plan", request], (database) => findCookPlan(database, request));
+  return useNotebookQuery(["cook-plan", request], async (database) => {
+    const plan = await findCookPlan(database, request);
+    return plan && { ...plan, lastNote: await findLastNote(database, plan.blendId) };
+  });
 }
 
 /** Resolves to the new log's id, or fails with `LimitReachedError`. */

@@ -1,20 +1,22 @@
-import { useLastNote } from "@dabba/app/data/logs/queries";
 import { useToday } from "@dabba/app/provider/today";
 import { formatRelativeDate } from "@dabba/domain/dates/format-date";
 import { Text } from "@dabba/ui/elements/text";
 import { memo } from "react";
 import { View } from "react-native";
 
-export const LastNoteCard = memo(function LastNoteCard({ blendId }: { blendId: string }) {
-  const { data: lastNote } = useLastNote(blendId);
+interface LastNoteCardProps {
+  note: string;
+  cookedAt: number;
+}
+
+export const LastNoteCard = memo(function LastNoteCard({ note, cookedAt }: LastNoteCardProps) {
   const today = useToday();
-  if (!lastNote) return null;
   return (
     <View accessible className="gap-1 rounded-2xl bg-secondary p-4">
       <Text variant="overline" className="text-secondary-foreground">
-        Your note · {formatRelativeDate(lastNote.cookedAt, today)}
+        Your note · {formatRelativeDate(cookedAt, today)}
       </Text>
-      <Text className="text-secondary-foreground">{lastNote.note.trim()}</Text>
+      <Text className="text-secondary-foreground">{note.trim()}</Text>
     </View>
   );
 });

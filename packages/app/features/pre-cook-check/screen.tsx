@@ -1,6 +1,7 @@
 import { QueryContent } from "@dabba/app/components/query-content";
 import type { CookPlan, CookRequest } from "@dabba/app/data/logs/cook-plan";
 import { useCookPlan, useStartCook } from "@dabba/app/data/logs/queries";
+import { useStock } from "@dabba/app/data/stock/queries";
 import { goBack } from "@dabba/app/navigation/go-back";
 import { useLimitHandler } from "@dabba/app/navigation/use-limit-handler";
 import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
@@ -23,6 +24,7 @@ function describeCook({ versionNumber, snapshot, adjustments }: CookPlan): strin
 
 export function PreCookCheckScreen(request: CookRequest) {
   const planQuery = useCookPlan(request);
+  const stockQuery = useStock();
   const startCook = useStartCook();
   const handleLimit = useLimitHandler();
 
@@ -42,7 +44,7 @@ export function PreCookCheckScreen(request: CookRequest) {
       onClose={goBack}
     >
       <QueryContent query={planQuery} subject="this blend" skeleton={<PreCookCheckSkeleton />}>
-        {({ blendId, snapshot, adjustments }) => (
+        {({ lastNote, snapshot, adjustments }) => (
           <SheetBody
             footer={
               <>
@@ -51,8 +53,11 @@ export function PreCookCheckScreen(request: CookRequest) {
               </>
             }
           >
-            <LastNoteCard blendId={blendId} />
-            <StockCheck spices={applyAdjustments(snapshot, adjustments).spices} />
+            {lastNote && <LastNoteCard {...lastNote} />}
+            <StockCheck
+              stockQuery={stockQuery}
+              spices={applyAdjustments(snapshot, adjustments).spices}
+            />
           </SheetBody>
         )}
       </QueryContent>

@@ -1,7 +1,7 @@
 import { QueryContent } from "@dabba/app/components/query-content";
 import { SpiceDot } from "@dabba/app/components/spice-dot";
 import { useAgedDays } from "@dabba/app/data/settings/queries";
-import { useAddStockItems, useStock } from "@dabba/app/data/stock/queries";
+import { useAddStockItems, type useStock } from "@dabba/app/data/stock/queries";
 import { useToday } from "@dabba/app/provider/today";
 import { formatCount } from "@dabba/domain/format-count";
 import type { SpiceLine } from "@dabba/domain/model/recipe";
@@ -18,15 +18,19 @@ import { Text } from "@dabba/ui/elements/text";
 import { Icon } from "@dabba/ui/icons/icon";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
-import { memo } from "react";
 import { View } from "react-native";
 import { match } from "ts-pattern";
 
-export const StockCheck = memo(function StockCheck({ spices }: { spices: SpiceLine[] }) {
+interface StockCheckProps {
+  spices: SpiceLine[];
+  stockQuery: ReturnType<typeof useStock>;
+}
+
+export function StockCheck({ spices, stockQuery }: StockCheckProps) {
   const agedDays = useAgedDays();
   const today = useToday();
   return (
-    <QueryContent query={useStock()} subject="your stock" skeleton={null}>
+    <QueryContent query={stockQuery} subject="your stock" skeleton={null}>
       {(stock) => (
         <WarningList
           warnings={findStockWarnings(spices, stock, agedDays, today)}
@@ -35,7 +39,7 @@ export const StockCheck = memo(function StockCheck({ spices }: { spices: SpiceLi
       )}
     </QueryContent>
   );
-});
+}
 
 function describeReadySpices(readyCount: number, warningCount: number): string {
   if (warningCount === 0) return "Every spice is in stock and fresh";
