@@ -11,15 +11,15 @@ const apiServer = {
   command: "npm run dev --prefix ../server",
   url: "http://localhost:4100/health",
   env: { PORT: "4100", DATABASE_URL: databaseUrl.href },
-  reuseExistingServer: true,
+  reuseExistingServer: !CI,
 };
 
 const staticPreviewServer = {
   command:
-    "npx serve --single --no-clipboard --listen tcp://localhost:4173 ../apps/mobile/dist/preview",
+    "npx serve --single --no-clipboard --no-compression --listen tcp://localhost:4173 ../apps/mobile/dist/preview",
   url: STATIC_PREVIEW_URL,
   env: { NO_UPDATE_CHECK: "1" },
-  reuseExistingServer: true,
+  reuseExistingServer: !CI,
 };
 
 export default defineConfig({
