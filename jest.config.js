@@ -48,6 +48,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a file also transforms the whole app.
   testTimeout: 120_000,
+  // A worker that has loaded the app many times can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5_000,
   projects: [
     {
       ...sharedConfig,
