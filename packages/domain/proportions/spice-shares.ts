@@ -43,6 +43,10 @@ function sumByName(lines: Pick<SpiceLine, "name" | "amount">[]): SpiceTotal[] {
   }));
 }
 
+function sumPieces(spices: readonly SpiceLine[]): SpiceTotal[] {
+  return sumByName(spices.filter((line) => line.unit === "piece"));
+}
+
 /** Calculates each spice's share by gram equivalent, summing a name across phases. */
 export function calculateSpiceShares(spices: readonly SpiceLine[]): SpiceShares {
   const linesInGrams = spices.flatMap(({ name, amount, unit }) =>
@@ -60,7 +64,7 @@ export function calculateSpiceShares(spices: readonly SpiceLine[]): SpiceShares 
       fraction: toFraction(amount).div(totalGrams).valueOf(),
     }));
 
-  return { shares, totalGrams, pieces: sumByName(spices.filter((line) => line.unit === "piece")) };
+  return { shares, totalGrams, pieces: sumPieces(spices) };
 }
 
 /** Formats a share's `fraction` as "30%". A partial share never reads 0% or 100%. */
@@ -73,10 +77,8 @@ export function formatSharePercent(fraction: number): string {
 
 /** Lists the lines in pieces as the cook counts them: "Green cardamom 4, Bay leaf 1". */
 export function formatPieces(spices: readonly ScaledSpiceLine[]): string {
-  const lines = spices
-    .filter((line) => line.unit === "piece")
-    .map(({ name, roundedAmount }) => ({ name, amount: roundedAmount }));
-  return sumByName(lines)
+  const roundedLines = spices.map((line) => ({ ...line, amount: line.roundedAmount }));
+  return sumPieces(roundedLines)
     .map(({ name, amount }) => `${name} ${formatAmountInput(amount, "piece")}`)
     .join(", ");
 }

@@ -12,8 +12,6 @@ export interface CookRequest {
   sourceLogId?: string;
 }
 
-export type CookPlan = NonNullable<Awaited<ReturnType<typeof findCookPlan>>>;
-
 /** Returns the content that a log started from this request would have. */
 export async function findCookPlan(
   executor: Executor,

@@ -5,6 +5,7 @@ import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import type { Database } from "@dabba/app/db/database";
 import { useDatabase } from "@dabba/app/provider/database";
+import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
 import { useMutation } from "@tanstack/react-query";
 import { type CookRequest, findCookPlan } from "./cook-plan";
 import { findLastNote, findLog, type LogDetail } from "./detail-repository";
@@ -64,7 +65,13 @@ export function useCheckCookStart(blendId: string) {
 export function useCookPlan(request: CookRequest) {
   return useNotebookQuery(["cook-plan", request], async (database) => {
     const plan = await findCookPlan(database, request);
-    return plan && { ...plan, lastNote: await findLastNote(database, plan.blendId) };
+    return (
+      plan && {
+        versionNumber: plan.versionNumber,
+        recipe: applyAdjustments(plan.snapshot, plan.adjustments),
+        lastNote: await findLastNote(database, plan.blendId),
+      }
+    );
   });
 }
 

@@ -1,12 +1,12 @@
 import { QueryContent } from "@dabba/app/components/query-content";
-import type { CookPlan, CookRequest } from "@dabba/app/data/logs/cook-plan";
+import type { CookRequest } from "@dabba/app/data/logs/cook-plan";
 import { useCookPlan, useStartCook } from "@dabba/app/data/logs/queries";
 import { useStock } from "@dabba/app/data/stock/queries";
 import { goBack } from "@dabba/app/navigation/go-back";
 import { useLimitHandler } from "@dabba/app/navigation/use-limit-handler";
-import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
 import { formatSaltGrams } from "@dabba/domain/amounts/format-amount";
 import { formatCount } from "@dabba/domain/format-count";
+import type { ScaledRecipe } from "@dabba/domain/model/recipe";
 import { hasSaltBasis } from "@dabba/domain/scaling/salt";
 import { Button } from "@dabba/ui/elements/button";
 import { Sheet, SheetBody } from "@dabba/ui/elements/sheet";
@@ -15,8 +15,13 @@ import { router, useIsFocused } from "expo-router";
 import { LastNoteCard } from "./last-note-card";
 import { StockCheck } from "./stock-check";
 
-function describeCook({ versionNumber, snapshot, adjustments }: CookPlan): string {
-  const recipe = applyAdjustments(snapshot, adjustments);
+function describeCook({
+  versionNumber,
+  recipe,
+}: {
+  versionNumber: number;
+  recipe: ScaledRecipe;
+}): string {
   const parts = [`Version ${versionNumber}`, formatCount(recipe.servings, "serving")];
   if (hasSaltBasis(recipe)) parts.push(`${formatSaltGrams(recipe.saltGrams)} salt`);
   return parts.join(" · ");
@@ -44,7 +49,7 @@ export function PreCookCheckScreen(request: CookRequest) {
       onClose={goBack}
     >
       <QueryContent query={planQuery} subject="this blend" skeleton={<PreCookCheckSkeleton />}>
-        {({ lastNote, snapshot, adjustments }) => (
+        {({ lastNote, recipe }) => (
           <SheetBody
             footer={
               <>
@@ -54,10 +59,7 @@ export function PreCookCheckScreen(request: CookRequest) {
             }
           >
             {lastNote && <LastNoteCard {...lastNote} />}
-            <StockCheck
-              stockQuery={stockQuery}
-              spices={applyAdjustments(snapshot, adjustments).spices}
-            />
+            <StockCheck stockQuery={stockQuery} spices={recipe.spices} />
           </SheetBody>
         )}
       </QueryContent>
