@@ -5,7 +5,7 @@ import { test } from "../support/test";
 test("keeps an option across a reload until it is changed", async ({ page }) => {
   await openApp(page, { dataSet: "sample", options: { databaseReads: "stalled" } });
   await page.reload();
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCSS("opacity", "1");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 
   await setDeveloperOption(page, "databaseReads", "normal");
 

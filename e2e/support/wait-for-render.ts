@@ -2,16 +2,11 @@ import type { Page } from "@playwright/test";
 
 const STABLE_FRAME_COUNT = 4;
 
-/** Waits until images have loaded, skeletons have faded in and the DOM has stopped changing. */
+/** Waits until images have loaded and the DOM has stopped changing. */
 export async function waitForRender(page: Page) {
-  await page.waitForFunction(() => {
-    const skeletons = [...document.querySelectorAll('[role="progressbar"][aria-label="Loading"]')];
-    return (
-      skeletons.every(
-        (element) => !element.checkVisibility() || getComputedStyle(element).opacity === "1",
-      ) && [...document.images].every((image) => image.complete || image.loading === "lazy")
-    );
-  });
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.loading === "lazy"),
+  );
 
   await page.evaluate(async (stableFrameCount) => {
     let frameCount = 0;

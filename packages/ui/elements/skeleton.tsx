@@ -1,25 +1,27 @@
-import { type PropsWithChildren, useEffect } from "react";
+import { type PropsWithChildren, useEffect, useState } from "react";
 import { View } from "react-native";
-import Animated, {
-  ReduceMotion,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
 import { mergeClasses } from "../utils/merge-classes";
 
 const APPEAR_DELAY_MS = 200;
 
-/** A loading placeholder. It appears after a delay, so that a fast read causes no flash. */
+/** A loading placeholder. It mounts after a delay, so that a fast read neither shows nor pays for it. */
 export function Skeleton({ className, children }: PropsWithChildren<{ className?: string }>) {
-  const opacity = useSharedValue(0);
+  const [isShown, setIsShown] = useState(false);
   useEffect(() => {
-    opacity.set(withDelay(APPEAR_DELAY_MS, withTiming(1), ReduceMotion.Never));
-  }, [opacity]);
+    const timeout = setTimeout(() => setIsShown(true), APPEAR_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (!isShown) return null;
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={{ opacity }}>
-      <View className={mergeClasses("gap-3 px-4 pt-1", className)}>{children}</View>
-    </Animated.View>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      className={mergeClasses("gap-3 px-4 pt-1", className)}
+    >
+      {children}
+    </View>
   );
 }
 
