@@ -15,3 +15,7 @@ jest.mock("react-native-reanimated", () => ({
   useAnimatedRef: () => require("react").useRef(null),
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+
+// React Native provides these globals, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 50);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);

@@ -1,27 +1,32 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useScrollToTop } from "expo-router";
 import { useRef } from "react";
+import { FlatList, type FlatListProps } from "react-native";
+import { ScrollToTop } from "./scroll-to-top";
 
-interface PagedListProps<Row> extends FlashListProps<Row> {
-  query: { hasNextPage: boolean; fetchNextPage: (options: { cancelRefetch: boolean }) => unknown };
+/** In screens: the visible one, and two on either side. */
+const WINDOW_SIZE = 5;
+
+interface PagedListProps<Row> extends FlatListProps<Row> {
+  /** The rows that fill the screen. Later ones mount after the first paint. */
+  initialNumToRender: number;
+  onEndReached: () => void;
   bottomPadding?: number;
 }
 
-/** A list of cards that reads the next page of `query` when its end comes near. */
-export function PagedList<Row>({ query, bottomPadding = 16, ...props }: PagedListProps<Row>) {
-  const { hasNextPage, fetchNextPage } = query;
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useScrollToTop(listRef);
+/** A virtualized list of cards. `onEndReached` is called a screen before its end. */
+export function PagedList<Row>({ bottomPadding = 16, ...props }: PagedListProps<Row>) {
+  const listRef = useRef<FlatList<Row>>(null);
   return (
-    <FlashList
-      ref={listRef}
-      contentContainerStyle={{ paddingTop: 4, paddingBottom: bottomPadding }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a new first row is inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
-      {...props}
-    />
+    <>
+      <ScrollToTop scrollRef={listRef} />
+      <FlatList
+        ref={listRef}
+        contentContainerStyle={{ paddingTop: 4, paddingBottom: bottomPadding }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        windowSize={WINDOW_SIZE}
+        onEndReachedThreshold={1}
+        {...props}
+      />
+    </>
   );
 }

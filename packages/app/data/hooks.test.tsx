@@ -38,7 +38,7 @@ async function renderLogOverList() {
       </ServicesContext>
     ),
     index: function ListRoute() {
-      Object.assign(hooks, { logs: useLogList().data, startCook: useStartCook() });
+      Object.assign(hooks, { logs: useLogList().query.data, startCook: useStartCook() });
       return null;
     },
     log: function LogRoute() {

@@ -7,38 +7,56 @@ import {
   type QueryKey,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import type { Page } from "./pagination";
+import { useFocusedRefetch } from "./use-focused-refetch";
 
 /** The key prefix of every query over blends and logs, which embed each other's data. */
 export const NOTEBOOK_KEY = ["notebook"] as const;
 
-/**
- * Refetches the queries under `queryKey` that are enabled and marks the others stale. Results that
- * nothing observes are removed, so a screen opened later never starts from outdated data.
- */
-export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): void {
-  queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.invalidateQueries({ queryKey });
+/** One read of the database, and the key under which its result is cached. */
+export interface DatabaseQuery<Result> {
+  queryKey: QueryKey;
+  read: (database: Database) => Promise<Result>;
+}
+
+export function defineNotebookQuery<Result>(
+  key: QueryKey,
+  read: DatabaseQuery<Result>["read"],
+): DatabaseQuery<Result> {
+  return { queryKey: [...NOTEBOOK_KEY, ...key], read };
 }
 
 /**
- * Reads only while the calling screen is focused, so a write refetches one screen and the others
- * refetch when they are shown again. It sets `enabled` and not `subscribed`, because an unsubscribed
- * query is garbage collected and its screen would lose its form state or scroll position.
+ * Refetches the queries under `queryKey` that are enabled and marks the others stale. Results that
+ * nothing observes are removed, so a screen opened later never starts from outdated data. A read in
+ * progress is cancelled, because it may have started before the write.
  */
+export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.cancelQueries({ queryKey });
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+interface NotebookQueryOptions<Result> {
+  keepsPreviousData?: boolean;
+  /** Takes the result from another query's, which makes the first read unnecessary. */
+  findCachedResult?: (queryClient: QueryClient) => Result | undefined;
+}
+
 export function useNotebookQuery<Result>(
-  key: QueryKey,
-  read: (database: Database) => Promise<Result>,
-  { keepsPreviousData = false } = {},
+  { queryKey, read }: DatabaseQuery<Result>,
+  { keepsPreviousData = false, findCachedResult }: NotebookQueryOptions<Result> = {},
 ) {
   const database = useDatabase();
-  return useQuery({
-    queryKey: [...NOTEBOOK_KEY, ...key],
+  const queryClient = useQueryClient();
+  return useQuery<Result>({
+    queryKey,
     queryFn: () => read(database),
+    initialData: () => findCachedResult?.(queryClient),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    enabled: useIsFocused(),
+    enabled: useFocusedRefetch(queryKey),
   });
 }
 
@@ -48,15 +66,56 @@ export function useNotebookList<Item, Cursor>(
   readPage: (database: Database, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ) {
   const database = useDatabase();
-  return useInfiniteQuery<Page<Item, Cursor>, Error, Item[], QueryKey, { cursor: Cursor | null }>({
-    queryKey: [...NOTEBOOK_KEY, ...key],
+  const queryClient = useQueryClient();
+  const queryKey = [...NOTEBOOK_KEY, ...key];
+  const query = useInfiniteQuery<
+    Page<Item, Cursor>,
+    Error,
+    Item[],
+    QueryKey,
+    { cursor: Cursor | null }
+  >({
+    queryKey,
     queryFn: ({ pageParam }) => readPage(database, pageParam.cursor),
     initialPageParam: { cursor: null },
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
     select: flattenPages,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useFocusedRefetch(queryKey),
   });
+
+  async function loadNextPage() {
+    const options = { cancelRefetch: false };
+    // Appending a page to outdated ones would mark all of them as current.
+    if (queryClient.getQueryState(queryKey)?.isInvalidated) await query.refetch(options);
+    if (queryClient.getQueryState(queryKey)?.isInvalidated) return;
+    await query.fetchNextPage(options);
+  }
+
+  return { query, loadNextPage };
+}
+
+/** Returns the items of the cached lists under `key` that no write has outdated. */
+export function listCachedItems<Item>(queryClient: QueryClient, key: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item, unknown>>>({
+      queryKey: [...NOTEBOOK_KEY, ...key],
+      predicate: ({ state }) => !state.isInvalidated,
+    })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
+}
+
+/** Returns a function that caches the results of `queries`. A failed read is left to its screen. */
+export function usePrefetch() {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return async (...queries: DatabaseQuery<unknown>[]) => {
+    await Promise.allSettled(
+      queries.map(({ queryKey, read }) =>
+        queryClient.query({ queryKey, queryFn: () => read(database) }),
+      ),
+    );
+  };
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item, unknown>>): Item[] {

@@ -1,7 +1,7 @@
 import type { Database } from "@dabba/app/db/database";
 import { useDatabase } from "@dabba/app/provider/database";
 import { type QueryKey, useMutation, useQueryClient } from "@tanstack/react-query";
-import { refreshQueries } from "./notebook-queries";
+import { type DatabaseQuery, refreshQueries, usePrefetch } from "./notebook-queries";
 
 interface DatabaseMutationOptions<Variables, Result, Cached> {
   /** The key prefix of the queries that the write changes. */
@@ -11,6 +11,8 @@ interface DatabaseMutationOptions<Variables, Result, Cached> {
   write: (database: Database, variables: Variables) => Promise<Result>;
   /** Shows the change in one cached result before it is stored, and reverts it on failure. */
   optimistic?: { queryKey: QueryKey; update: (cached: Cached, variables: Variables) => Cached };
+  /** The reads of the screen that opens after the write. The mutation ends once they are cached. */
+  listNextQueries?: (result: Result) => DatabaseQuery<unknown>[];
 }
 
 /** A mutation that writes to the database and then refreshes the queries that it affects. */
@@ -19,9 +21,11 @@ export function useDatabaseMutation<Variables = void, Result = void, Cached = ne
   errorMessage,
   write,
   optimistic,
+  listNextQueries,
 }: DatabaseMutationOptions<Variables, Result, Cached>) {
   const database = useDatabase();
   const queryClient = useQueryClient();
+  const prefetch = usePrefetch();
 
   return useMutation({
     meta: { errorMessage },
@@ -36,6 +40,9 @@ export function useDatabaseMutation<Variables = void, Result = void, Cached = ne
     },
     onError: (_error, _variables, context) => context?.rollBack(),
     // The refetch queues behind any later write, so it cannot undo that write's optimistic update.
-    onSettled: () => refreshQueries(queryClient, affectedKey),
+    onSettled: async (result) => {
+      refreshQueries(queryClient, affectedKey);
+      if (result && listNextQueries) await prefetch(...listNextQueries(result));
+    },
   });
 }

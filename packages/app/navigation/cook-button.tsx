@@ -23,16 +23,17 @@ export function CookButton({
   sourceLogId,
   ...buttonProps
 }: CookButtonProps) {
+  const request = { versionId, servings, sourceLogId };
   const {
     data: cookingLog,
     mutate: checkCookStart,
     reset: closePrompt,
-  } = useCheckCookStart(blendId);
+  } = useCheckCookStart(blendId, request);
   const handleLimit = useLimitHandler();
 
   function openPreCookCheck() {
     closePrompt();
-    router.navigate({ pathname: "/pre-cook-check", params: { versionId, servings, sourceLogId } });
+    router.navigate({ pathname: "/pre-cook-check", params: request });
   }
 
   function resumeCook(logId: string) {

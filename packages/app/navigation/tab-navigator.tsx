@@ -1,9 +1,12 @@
+import { useIdleTasks } from "@dabba/app/data/use-idle-tasks";
 import { TabBar, TabBarItem } from "@dabba/ui/elements/tab-bar";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import Archive from "lucide-react-native/icons/archive";
 import ChartPie from "lucide-react-native/icons/chart-pie";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Settings from "lucide-react-native/icons/settings";
+import { useState } from "react";
+import { MODULE_LOADERS } from "./module-loaders";
 
 const TABS = [
   { name: "index", label: "Blends", icon: ChartPie },
@@ -37,8 +40,11 @@ function renderTabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  // The other tabs mount and read in the background, after the first one is on screen.
+  const [lazy, setLazy] = useState(true);
+  useIdleTasks([() => setLazy(false), ...MODULE_LOADERS]);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tabs screenOptions={{ headerShown: false, lazy }} tabBar={renderTabBar}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -1,17 +1,24 @@
-import { useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import {
+  defineNotebookQuery,
+  useNotebookList,
+  useNotebookQuery,
+} from "@dabba/app/data/notebook-queries";
 import { findBlendHistory, findLogDiff, listVersionHistory } from "./repository";
 
 export function useBlendHistory(blendId: string) {
-  return useNotebookQuery(["blend-history", blendId], (database) =>
-    findBlendHistory(database, blendId),
+  return useNotebookQuery(
+    defineNotebookQuery(["blend-history", blendId], (database) =>
+      findBlendHistory(database, blendId),
+    ),
   );
 }
 
 /** The last diff stays in `data` while another pair loads. */
 export function useLogDiff(baseLogId: string, targetLogId: string) {
   return useNotebookQuery(
-    ["log-diff", baseLogId, targetLogId],
-    (database) => findLogDiff(database, baseLogId, targetLogId),
+    defineNotebookQuery(["log-diff", baseLogId, targetLogId], (database) =>
+      findLogDiff(database, baseLogId, targetLogId),
+    ),
     { keepsPreviousData: true },
   );
 }

@@ -1,5 +1,10 @@
 import { useLogCleanup } from "@dabba/app/data/logs/use-log-cleanup";
-import { NOTEBOOK_KEY, useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import {
+  defineNotebookQuery,
+  NOTEBOOK_KEY,
+  useNotebookList,
+  useNotebookQuery,
+} from "@dabba/app/data/notebook-queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import { type BlendCursor, getBlendTotals, listBlends } from "./list-repository";
@@ -14,20 +19,23 @@ export function useBlendList(search = "") {
 }
 
 export function useBlendTotals() {
-  return useNotebookQuery(["blend-totals"], getBlendTotals);
+  return useNotebookQuery(defineNotebookQuery(["blend-totals"], getBlendTotals));
 }
 
 /** A blend with the recipe of `versionId`, by default its latest version. */
 export function useBlend(blendId: string, versionId?: string) {
   return useNotebookQuery(
-    ["blend", blendId, versionId],
-    (database) => findBlend(database, blendId, versionId),
+    defineNotebookQuery(["blend", blendId, versionId], (database) =>
+      findBlend(database, blendId, versionId),
+    ),
     { keepsPreviousData: true },
   );
 }
 
 export function useVersion(versionId: string) {
-  return useNotebookQuery(["version", versionId], (database) => findVersion(database, versionId));
+  return useNotebookQuery(
+    defineNotebookQuery(["version", versionId], (database) => findVersion(database, versionId)),
+  );
 }
 
 /** Fails with `LimitReachedError` if the save needs a version that the free tier does not allow. */

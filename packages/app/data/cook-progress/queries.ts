@@ -1,4 +1,4 @@
-import { NOTEBOOK_KEY, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { defineNotebookQuery, useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { type CookProgress, getCookProgress, updateCookProgress } from "./repository";
 
@@ -7,10 +7,11 @@ export interface LineCheck {
   isChecked: boolean;
 }
 
-const getProgressKey = (logId: string) => ["cook-progress", logId];
+export const defineProgressQuery = (logId: string) =>
+  defineNotebookQuery(["cook-progress", logId], (database) => getCookProgress(database, logId));
 
 export function useCookProgress(logId: string) {
-  return useNotebookQuery(getProgressKey(logId), (database) => getCookProgress(database, logId));
+  return useNotebookQuery(defineProgressQuery(logId));
 }
 
 export function useSetLineChecked(logId: string) {
@@ -28,7 +29,7 @@ function useProgressMutation<Variables>(
   logId: string,
   update: (progress: CookProgress, variables: Variables) => CookProgress,
 ) {
-  const queryKey = [...NOTEBOOK_KEY, ...getProgressKey(logId)];
+  const { queryKey } = defineProgressQuery(logId);
   return useDatabaseMutation<Variables, void, CookProgress>({
     affectedKey: queryKey,
     errorMessage: "Couldn't save your place in the recipe.",

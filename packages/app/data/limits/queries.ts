@@ -1,10 +1,10 @@
-import { useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { defineNotebookQuery, useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabase } from "@dabba/app/provider/database";
 import { useMutation } from "@tanstack/react-query";
 import { checkVersionLimit, getUsage } from "./repository";
 
 export function useUsage() {
-  return useNotebookQuery(["usage"], getUsage);
+  return useNotebookQuery(defineNotebookQuery(["usage"], getUsage));
 }
 
 /** The check on tapping Improve from this log. It fails with `LimitReachedError` at the limit. */

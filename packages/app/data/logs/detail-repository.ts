@@ -83,18 +83,33 @@ export async function findLogContent(executor: Executor, logId: string): Promise
   return (await readLogs(executor, [logId])).get(logId) ?? null;
 }
 
-export async function findLog(executor: Executor, logId: string): Promise<LogDetail | null> {
-  const [position] = await executor
-    .select({ ...selectComparison(executor), cookNumber: selectCookNumber(executor) })
-    .from(cookLogs)
-    .where(eq(cookLogs.id, logId));
-  if (!position) return null;
+/** Starts a query for the positions of logs in their blends, which `readLogDetails` completes. */
+export function selectLogPositions(executor: Executor) {
+  const { id, cookedAt, sequence } = cookLogs;
+  const cookNumber = selectCookNumber(executor);
+  return executor
+    .select({ id, cookedAt, sequence, cookNumber, ...selectComparison(executor) })
+    .from(cookLogs);
+}
 
-  const { previousLogId, cookNumber, comparisonResult } = position;
-  const logs = await readLogs(executor, [logId, previousLogId]);
-  const log = logs.get(logId);
-  const previousLog = logs.get(previousLogId) ?? null;
-  return log ? { ...log, cookNumber, previousLog, comparisonResult } : null;
+/** Reads the logs at `positions`, and the previous log of each, in one statement. */
+export async function readLogDetails(
+  executor: Executor,
+  positions: Awaited<ReturnType<typeof selectLogPositions>>,
+): Promise<LogDetail[]> {
+  const logIds = positions.flatMap(({ id, previousLogId }) => [id, previousLogId]);
+  const logs = await readLogs(executor, logIds);
+  return positions.flatMap(({ id, previousLogId, cookNumber, comparisonResult }) => {
+    const log = logs.get(id);
+    const previousLog = logs.get(previousLogId) ?? null;
+    return log ? { ...log, cookNumber, previousLog, comparisonResult } : [];
+  });
+}
+
+export async function findLog(executor: Executor, logId: string): Promise<LogDetail | null> {
+  const positions = await selectLogPositions(executor).where(eq(cookLogs.id, logId));
+  const [log] = await readLogDetails(executor, positions);
+  return log ?? null;
 }
 
 /** Returns the note of the blend's latest log that has one. */

@@ -19,7 +19,7 @@ async function createFixture() {
 }
 
 describe("listLogs", () => {
-  test("returns each log with its photos, marks and changes", async () => {
+  test("returns each log with its photos, marks and previous log", async () => {
     const { database, dal } = await createFixture();
     const logId = await seedCookLog(database, dal, { servings: 4, photoPaths: ["b.jpg", "a.jpg"] });
     await setBestLog(database, logId, true);
@@ -30,10 +30,11 @@ describe("listLogs", () => {
         photos: [{ path: "b.jpg" }, { path: "a.jpg" }],
         isBest: true,
         comparisonResult: "same",
-        changes: [{ kind: "servings", previous: 2, current: 4 }, { kind: "salt" }],
+        cookNumber: 2,
+        previousLog: { blendName: "Tadka dal", cookedAt: 1 },
       },
-      { blendName: "Keema", changes: null },
-      { blendName: "Tadka dal", changes: null, isBest: false, comparisonResult: null },
+      { blendName: "Keema", previousLog: null },
+      { blendName: "Tadka dal", previousLog: null, isBest: false, comparisonResult: null },
     ]);
   });
 
@@ -46,11 +47,11 @@ describe("listLogs", () => {
     expect(second.nextCursor).toBeNull();
   });
 
-  test("compares with a previous log that is not in the result", async () => {
+  test("includes a previous log that is not in the result", async () => {
     const { database, dal } = await createFixture();
     await seedCookLog(database, dal, { note: "perfect" });
     expect((await listLogs(database, { search: "perfect" })).items).toMatchObject([
-      { changes: [] },
+      { previousLog: { note: "50% less\nChilli" } },
     ]);
   });
 

@@ -3,12 +3,9 @@ import { PAGE_SIZE, type Page, splitPage } from "@dabba/app/data/pagination";
 import { buildSearchCondition, containsTerm } from "@dabba/app/data/search";
 import type { Executor } from "@dabba/app/db/database";
 import { blends, cookLogs } from "@dabba/app/db/schema/notebook";
-import { listLogChanges } from "@dabba/domain/diff/diff-cook-logs";
-import type { LogChange } from "@dabba/domain/diff/log-change";
-import type { ComparisonResult } from "@dabba/domain/model/cook-log";
 import { and, desc, eq, inArray, isNotNull, or } from "drizzle-orm";
-import { type CookLog, readLogs } from "./detail-repository";
-import { isEarlier, NEWEST_FIRST, selectComparison } from "./log-order";
+import { type LogDetail, readLogDetails, selectLogPositions } from "./detail-repository";
+import { isEarlier, NEWEST_FIRST } from "./log-order";
 
 export interface LogFilter {
   blendId?: string | null;
@@ -21,12 +18,6 @@ export interface LogCursor {
   sequence: number;
 }
 
-export interface LogListItem extends CookLog {
-  comparisonResult: ComparisonResult | null;
-  /** The changes from the previous log, or null for the first log of a blend. */
-  changes: LogChange[] | null;
-}
-
 interface CookingLog {
   id: string;
   blendId: string;
@@ -34,17 +25,14 @@ interface CookingLog {
   cookedAt: number;
 }
 
-/** Reads one page, newest first, in two statements: the keys, then those logs and their previous. */
+/** Reads one page, newest first, in two statements. */
 export async function listLogs(
   executor: Executor,
   { blendId, search = "" }: LogFilter = {},
   cursor: LogCursor | null = null,
-): Promise<Page<LogListItem, LogCursor>> {
-  const { id, cookedAt, sequence } = cookLogs;
-  const { items: keys, nextCursor } = splitPage(
-    await executor
-      .select({ id, cookedAt, sequence, ...selectComparison(executor) })
-      .from(cookLogs)
+): Promise<Page<LogDetail, LogCursor>> {
+  const { items: positions, nextCursor } = splitPage(
+    await selectLogPositions(executor)
       .where(
         and(
           blendId ? eq(cookLogs.blendId, blendId) : undefined,
@@ -55,17 +43,7 @@ export async function listLogs(
       .orderBy(...NEWEST_FIRST)
       .limit(PAGE_SIZE + 1),
   );
-  const logIds = keys.flatMap((key) => [key.id, key.previousLogId]);
-  const logs = await readLogs(executor, logIds);
-
-  const items = keys.flatMap(({ id, previousLogId, comparisonResult }) => {
-    const log = logs.get(id);
-    if (!log) return [];
-    const previousLog = logs.get(previousLogId);
-    const changes = previousLog ? listLogChanges(previousLog, log) : null;
-    return [{ ...log, comparisonResult, changes }];
-  });
-  return { items, nextCursor };
+  return { items: await readLogDetails(executor, positions), nextCursor };
 }
 
 /** The blends that have logs, most recently cooked first. */

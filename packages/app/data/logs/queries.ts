@@ -1,6 +1,15 @@
 import { setBestLog } from "@dabba/app/data/blends/repository";
+import { defineProgressQuery } from "@dabba/app/data/cook-progress/queries";
 import { checkLogLimit } from "@dabba/app/data/limits/repository";
-import { NOTEBOOK_KEY, useNotebookList, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import {
+  defineNotebookQuery,
+  listCachedItems,
+  NOTEBOOK_KEY,
+  useNotebookList,
+  useNotebookQuery,
+  usePrefetch,
+} from "@dabba/app/data/notebook-queries";
+import { defineTimersQuery } from "@dabba/app/data/step-timers/queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import type { Database } from "@dabba/app/db/database";
@@ -28,42 +37,14 @@ import {
 } from "./repository";
 import { useLogCleanup } from "./use-log-cleanup";
 
-const getLogKey = (logId: string) => ["log", logId];
+const LOG_LIST_KEY = "logs";
 
-export function useLogList(filter: LogFilter = {}) {
-  return useNotebookList(["logs", filter], (database, cursor: LogCursor | null) =>
-    listLogs(database, filter, cursor),
-  );
-}
-
-export function useCookedBlends() {
-  return useNotebookQuery(["cooked-blends"], listCookedBlends);
-}
-
-export function useCookingLogs() {
-  return useNotebookQuery(["cooking-logs"], listCookingLogs);
-}
-
-export function useLog(logId: string) {
-  return useNotebookQuery(getLogKey(logId), (database) => findLog(database, logId));
-}
-
-/** Resolves to the blend's latest unfinished log, if any, or fails with `LimitReachedError`. */
-export function useCheckCookStart(blendId: string) {
-  const database = useDatabase();
-  return useMutation({
-    meta: { errorMessage: "Couldn't start cooking." },
-    async mutationFn() {
-      await checkLogLimit(database);
-      const [cookingLog] = await listCookingLogs(database, blendId);
-      return cookingLog;
-    },
-  });
-}
+const defineLogQuery = (logId: string) =>
+  defineNotebookQuery(["log", logId], (database) => findLog(database, logId));
 
 /** Includes the blend's last note, so that the sheet renders both at once. */
-export function useCookPlan(request: CookRequest) {
-  return useNotebookQuery(["cook-plan", request], async (database) => {
+const defineCookPlanQuery = (request: CookRequest) =>
+  defineNotebookQuery(["cook-plan", request], async (database) => {
     const plan = await findCookPlan(database, request);
     return (
       plan && {
@@ -73,6 +54,48 @@ export function useCookPlan(request: CookRequest) {
       }
     );
   });
+
+export function useLogList(filter: LogFilter = {}) {
+  return useNotebookList([LOG_LIST_KEY, filter], (database, cursor: LogCursor | null) =>
+    listLogs(database, filter, cursor),
+  );
+}
+
+export function useCookedBlends() {
+  return useNotebookQuery(defineNotebookQuery(["cooked-blends"], listCookedBlends));
+}
+
+export function useCookingLogs() {
+  return useNotebookQuery(defineNotebookQuery(["cooking-logs"], listCookingLogs));
+}
+
+export function useLog(logId: string) {
+  return useNotebookQuery(defineLogQuery(logId), {
+    findCachedResult: (queryClient) =>
+      listCachedItems<LogDetail>(queryClient, [LOG_LIST_KEY]).find((log) => log.id === logId),
+  });
+}
+
+/**
+ * Resolves to the blend's latest unfinished log, if any, or fails with `LimitReachedError`. It also
+ * reads the plan, so that Pre-cook Check opens at its final height.
+ */
+export function useCheckCookStart(blendId: string, request: CookRequest) {
+  const database = useDatabase();
+  const prefetch = usePrefetch();
+  return useMutation({
+    meta: { errorMessage: "Couldn't start cooking." },
+    async mutationFn() {
+      await checkLogLimit(database);
+      const [cookingLog] = await listCookingLogs(database, blendId);
+      await prefetch(defineCookPlanQuery(request));
+      return cookingLog;
+    },
+  });
+}
+
+export function useCookPlan(request: CookRequest) {
+  return useNotebookQuery(defineCookPlanQuery(request));
 }
 
 /** Resolves to the new log's id, or fails with `LimitReachedError`. */
@@ -82,6 +105,11 @@ export function useStartCook() {
     affectedKey: NOTEBOOK_KEY,
     errorMessage: "Couldn't start cooking.",
     write: (database, request: CookRequest) => startCook(database, request, getIdempotencyKey()),
+    listNextQueries: (logId) => [
+      defineLogQuery(logId),
+      defineProgressQuery(logId),
+      defineTimersQuery(logId),
+    ],
   });
 }
 
@@ -97,7 +125,7 @@ export function useLogMutation<Variables = void>(
     errorMessage,
     write: (database, variables) => write(database, logId, variables),
     optimistic: getPatch && {
-      queryKey: [...NOTEBOOK_KEY, ...getLogKey(logId)],
+      queryKey: defineLogQuery(logId).queryKey,
       update: (log, variables) => ({ ...log, ...getPatch(variables, log) }),
     },
   });

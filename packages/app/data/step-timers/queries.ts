@@ -1,4 +1,4 @@
-import { NOTEBOOK_KEY, useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { defineNotebookQuery, useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import type { StepTimer } from "@dabba/domain/timers/step-timer";
 import { deleteStepTimer, listStepTimers, saveStepTimer } from "./repository";
@@ -9,15 +9,16 @@ interface TimerChange {
   timer: StepTimer | null;
 }
 
-const getTimersKey = (logId: string) => ["step-timers", logId];
+export const defineTimersQuery = (logId: string) =>
+  defineNotebookQuery(["step-timers", logId], (database) => listStepTimers(database, logId));
 
 export function useStepTimers(logId: string) {
-  return useNotebookQuery(getTimersKey(logId), (database) => listStepTimers(database, logId));
+  return useNotebookQuery(defineTimersQuery(logId));
 }
 
 /** `onStored` runs after every successful write, even if the caller has unmounted. */
 export function useChangeStepTimer(logId: string, onStored: (change: TimerChange) => void) {
-  const queryKey = [...NOTEBOOK_KEY, ...getTimersKey(logId)];
+  const { queryKey } = defineTimersQuery(logId);
   return useDatabaseMutation<TimerChange, void, StepTimer[]>({
     affectedKey: queryKey,
     errorMessage: "Couldn't save the timer.",

@@ -1,4 +1,4 @@
-import { useNotebookQuery } from "@dabba/app/data/notebook-queries";
+import { defineNotebookQuery, useNotebookQuery } from "@dabba/app/data/notebook-queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useDatabase } from "@dabba/app/provider/database";
 import type { SpiceStock } from "@dabba/domain/model/stock";
@@ -21,7 +21,7 @@ export function useStock() {
 
 /** The names to pass to `useAddStockItems` to register the spices of the existing blends. */
 export function useBlendSpiceNames() {
-  return useNotebookQuery(["blend-spice-names"], listBlendSpiceNames);
+  return useNotebookQuery(defineNotebookQuery(["blend-spice-names"], listBlendSpiceNames));
 }
 
 export function useSaveStockItem() {

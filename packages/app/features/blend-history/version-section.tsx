@@ -8,7 +8,7 @@ import { SectionSkeleton } from "./skeleton";
 import { VersionRow } from "./version-row";
 
 export function VersionSection({ blendId }: { blendId: string }) {
-  const query = useVersionHistory(blendId);
+  const { query, loadNextPage } = useVersionHistory(blendId);
   return (
     <Section title="Versions">
       <QueryContent query={query} subject="the versions" skeleton={<SectionSkeleton />}>
@@ -30,7 +30,7 @@ export function VersionSection({ blendId }: { blendId: string }) {
           variant="ghost"
           size="small"
           isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
+          onPress={loadNextPage}
         />
       )}
     </Section>

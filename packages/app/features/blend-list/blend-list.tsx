@@ -1,6 +1,5 @@
 import { PagedList } from "@dabba/app/components/paged-list";
 import type { BlendListItem } from "@dabba/app/data/blends/list-repository";
-import type { useBlendList } from "@dabba/app/data/blends/queries";
 import { DisclosureRow } from "@dabba/ui/elements/disclosure-row";
 import { FLOATING_ACTION_CLEARANCE } from "@dabba/ui/elements/floating-action-button";
 import { useState } from "react";
@@ -8,6 +7,7 @@ import { View } from "react-native";
 import { BlendCard } from "./blend-card";
 import { CookingBanners } from "./cooking-banners";
 
+const ROWS_PER_SCREEN = 5;
 const ARCHIVE_HEADING = "archive-heading";
 
 type Row = BlendListItem | typeof ARCHIVE_HEADING;
@@ -21,22 +21,22 @@ function buildRows(blends: BlendListItem[], isArchiveExpanded: boolean): Row[] {
 
 interface BlendListProps {
   blends: BlendListItem[];
-  query: ReturnType<typeof useBlendList>;
+  onEndReached: () => void;
   archivedCount: number;
   /** Search results are one flat list that includes archived blends. */
   isSearching: boolean;
 }
 
-export function BlendList({ blends, query, archivedCount, isSearching }: BlendListProps) {
+export function BlendList({ blends, onEndReached, archivedCount, isSearching }: BlendListProps) {
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
   return (
     <PagedList<Row>
-      query={query}
+      initialNumToRender={ROWS_PER_SCREEN}
+      onEndReached={onEndReached}
       data={isSearching ? blends : buildRows(blends, isArchiveExpanded)}
       bottomPadding={FLOATING_ACTION_CLEARANCE}
-      ListHeaderComponent={isSearching ? null : CookingBanners}
+      ListHeaderComponent={isSearching ? undefined : CookingBanners}
       keyExtractor={(row) => (row === ARCHIVE_HEADING ? row : row.id)}
-      getItemType={(row) => (row === ARCHIVE_HEADING ? row : "blend")}
       renderItem={({ item: row }) =>
         row === ARCHIVE_HEADING ? (
           <View className="px-5">

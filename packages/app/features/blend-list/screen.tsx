@@ -10,7 +10,7 @@ import { SearchField } from "@dabba/ui/elements/search-field";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { BlendList } from "./blend-list";
 import { BlendListEmptyState } from "./empty-state";
@@ -24,14 +24,14 @@ function openNewBlend() {
   router.navigate("/editor");
 }
 
-export function BlendListScreen() {
+export const BlendListScreen = memo(function BlendListScreen() {
   const [searchText, setSearchText] = useState("");
   const [isTemplateSheetOpen, setIsTemplateSheetOpen] = useState(false);
   const { blendCount = 0, logCount = 0, archivedCount = 0 } = useBlendTotals().data ?? {};
   const hasBlends = blendCount > 0;
   const hasSearchField = blendCount > MAX_BLEND_COUNT_WITHOUT_SEARCH;
   const search = hasSearchField ? searchText.trim() : "";
-  const blendsQuery = useBlendList(search);
+  const { query: blendsQuery, loadNextPage } = useBlendList(search);
   const openTemplates = () => setIsTemplateSheetOpen(true);
   const totalsText = `${formatCount(blendCount, "blend")} · ${formatCount(logCount, "cook")}`;
 
@@ -62,7 +62,7 @@ export function BlendListScreen() {
             return (
               <BlendList
                 blends={blends}
-                query={blendsQuery}
+                onEndReached={loadNextPage}
                 archivedCount={archivedCount}
                 isSearching={search !== ""}
               />
@@ -79,4 +79,4 @@ export function BlendListScreen() {
       {isTemplateSheetOpen && <TemplateSheet onClose={() => setIsTemplateSheetOpen(false)} />}
     </Screen>
   );
-}
+});

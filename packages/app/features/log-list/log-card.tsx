@@ -1,9 +1,10 @@
 import { SpiceChart } from "@dabba/app/components/spice-chart";
 import { StoredPhoto } from "@dabba/app/components/stored-photo";
-import type { LogListItem } from "@dabba/app/data/logs/list-repository";
+import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { useToday } from "@dabba/app/provider/today";
 import { applyAdjustments } from "@dabba/domain/adjustments/apply-adjustments";
 import { formatDayAndMonth, formatRelativeDate } from "@dabba/domain/dates/format-date";
+import { listLogChanges } from "@dabba/domain/diff/diff-cook-logs";
 import { formatChangeSummary } from "@dabba/domain/diff/format-change";
 import { COMPARISON_LABELS } from "@dabba/domain/labels";
 import { Badge } from "@dabba/ui/elements/badge";
@@ -16,7 +17,7 @@ import { View } from "react-native";
 
 const COMPARISON_TONES = { worse: "destructive", same: "muted", better: "secondary" } as const;
 
-function listBadges({ status, isBest, comparisonResult: result }: LogListItem) {
+function listBadges({ status, isBest, comparisonResult: result }: LogDetail) {
   const badges: ComponentProps<typeof Badge>[] = [];
   if (status === "cooking") badges.push({ label: "Cooking", tone: "warning" });
   if (isBest) badges.push({ label: "Best", icon: Star });
@@ -24,9 +25,10 @@ function listBadges({ status, isBest, comparisonResult: result }: LogListItem) {
   return badges;
 }
 
-export const LogCard = memo(function LogCard({ log }: { log: LogListItem }) {
+export const LogCard = memo(function LogCard({ log }: { log: LogDetail }) {
   // The month heading above the card has the year.
   const dateText = formatRelativeDate(log.cookedAt, useToday(), formatDayAndMonth);
+  const changes = log.previousLog && listLogChanges(log.previousLog, log);
   return (
     <PressableCard
       onPress={() => router.navigate(`/logs/${log.id}`)}
@@ -46,14 +48,14 @@ export const LogCard = memo(function LogCard({ log }: { log: LogListItem }) {
           ))}
         </View>
         <Text numberOfLines={2} className="text-sm">
-          {formatChangeSummary(log.changes)}
+          {formatChangeSummary(changes)}
         </Text>
       </View>
     </PressableCard>
   );
 });
 
-function LogThumbnail({ log: { photos, snapshot, adjustments } }: { log: LogListItem }) {
+function LogThumbnail({ log: { photos, snapshot, adjustments } }: { log: LogDetail }) {
   const [photo] = photos;
   if (photo) return <StoredPhoto path={photo.path} className="h-[76px] w-[76px] rounded-lg" />;
   return (

@@ -1,16 +1,17 @@
 import { PagedList } from "@dabba/app/components/paged-list";
-import type { LogListItem } from "@dabba/app/data/logs/list-repository";
-import type { useLogList } from "@dabba/app/data/logs/queries";
+import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { formatMonth } from "@dabba/domain/dates/format-date";
 import { groupBy } from "@dabba/domain/group-by";
 import { Text } from "@dabba/ui/elements/text";
 import { useMemo } from "react";
 import { LogCard } from "./log-card";
 
-/** A string is a month heading. */
-type Row = LogListItem | string;
+const ROWS_PER_SCREEN = 7;
 
-function buildRows(logs: LogListItem[]): Row[] {
+/** A string is a month heading. */
+type Row = LogDetail | string;
+
+function buildRows(logs: LogDetail[]): Row[] {
   const logsByMonth = groupBy(logs, (log) => formatMonth(log.cookedAt));
   return Array.from(logsByMonth).flatMap(([month, monthLogs]) => [month, ...monthLogs]);
 }
@@ -25,18 +26,18 @@ function renderRow({ item: row }: { item: Row }) {
 }
 
 interface LogListProps {
-  logs: LogListItem[];
-  query: ReturnType<typeof useLogList>;
+  logs: LogDetail[];
+  onEndReached: () => void;
 }
 
-export function LogList({ logs, query }: LogListProps) {
+export function LogList({ logs, onEndReached }: LogListProps) {
   const rows = useMemo(() => buildRows(logs), [logs]);
   return (
     <PagedList<Row>
-      query={query}
+      initialNumToRender={ROWS_PER_SCREEN}
+      onEndReached={onEndReached}
       data={rows}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-      getItemType={(row) => typeof row}
       renderItem={renderRow}
     />
   );

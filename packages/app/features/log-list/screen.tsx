@@ -8,7 +8,7 @@ import { FREE_LOG_LIMIT } from "@dabba/domain/limits";
 import { Screen } from "@dabba/ui/elements/screen";
 import { ScreenTitle } from "@dabba/ui/elements/screen-title";
 import { SearchField } from "@dabba/ui/elements/search-field";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { BlendFilter } from "./blend-filter";
 import { LogListEmptyState } from "./empty-state";
@@ -21,7 +21,7 @@ function describeUsage(logCount: number, isPro: boolean): string {
     : `${logCount} of ${FREE_LOG_LIMIT} free logs used`;
 }
 
-export function LogListScreen() {
+export const LogListScreen = memo(function LogListScreen() {
   const [searchText, setSearchText] = useState("");
   const [selectedBlendId, setSelectedBlendId] = useState<string | null>(null);
   const logCount = useUsage().data?.logCount ?? 0;
@@ -29,7 +29,7 @@ export function LogListScreen() {
   const { data: blends } = useCookedBlends();
   // The filter lapses when its blend, or that blend's last log, is deleted.
   const blendId = blends?.find((blend) => blend.id === selectedBlendId)?.id ?? null;
-  const logsQuery = useLogList({ blendId, search: searchText.trim() });
+  const { query: logsQuery, loadNextPage } = useLogList({ blendId, search: searchText.trim() });
   const hasLogs = logCount > 0;
 
   function resetFilters() {
@@ -54,7 +54,7 @@ export function LogListScreen() {
       )}
       <QueryContent query={logsQuery} subject="your logs" skeleton={<LogListSkeleton />}>
         {(logs) => {
-          if (logs.length > 0) return <LogList logs={logs} query={logsQuery} />;
+          if (logs.length > 0) return <LogList logs={logs} onEndReached={loadNextPage} />;
           return hasLogs ? (
             <NoResultsPanel subject="logs" onReset={resetFilters} />
           ) : (
@@ -64,4 +64,4 @@ export function LogListScreen() {
       </QueryContent>
     </Screen>
   );
-}
+});

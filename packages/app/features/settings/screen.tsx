@@ -16,13 +16,13 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Download from "lucide-react-native/icons/download";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Upload from "lucide-react-native/icons/upload";
-import type { PropsWithChildren } from "react";
+import { memo, type PropsWithChildren } from "react";
 import { AgedDaysRow } from "./aged-days-row";
 import { AppearanceRow } from "./appearance-row";
 import { PlanCard } from "./plan-card";
 import { PrivacyPolicyRow } from "./privacy-policy-row";
 
-export function SettingsScreen() {
+export const SettingsScreen = memo(function SettingsScreen() {
   const today = useToday();
   const queuedCount = useQueuedFeedbackCount().data ?? 0;
   const privacyPolicyUrl: string | undefined = Constants.expoConfig?.extra?.privacyPolicyUrl;
@@ -77,7 +77,7 @@ export function SettingsScreen() {
       </QueryContent>
     </Screen>
   );
-}
+});
 
 function SettingsGroup({ title, children }: PropsWithChildren<{ title: string }>) {
   return (

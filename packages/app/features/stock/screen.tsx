@@ -1,4 +1,5 @@
 import { QueryContent } from "@dabba/app/components/query-content";
+import { ScrollToTop } from "@dabba/app/components/scroll-to-top";
 import { useAgedDays } from "@dabba/app/data/settings/queries";
 import { useStock, useUpdateStockItem } from "@dabba/app/data/stock/queries";
 import { useToday } from "@dabba/app/provider/today";
@@ -7,9 +8,8 @@ import { sortStockByStatus } from "@dabba/domain/stock/stock-status";
 import { IconButton } from "@dabba/ui/elements/icon-button";
 import { Screen, ScreenBody } from "@dabba/ui/elements/screen";
 import { ScreenTitle } from "@dabba/ui/elements/screen-title";
-import { useScrollToTop } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
-import { type ComponentRef, useCallback, useRef, useState } from "react";
+import { type ComponentRef, memo, useCallback, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { StockEmptyState } from "./empty-state";
 import { RestockListButton } from "./restock-list-button";
@@ -30,12 +30,11 @@ function formatTotals(itemCount: number, warningCount: number): string {
   return `${formatCount(itemCount, "spice")} · ${warningText}`;
 }
 
-export function StockScreen() {
+export const StockScreen = memo(function StockScreen() {
   const stockQuery = useStock();
   const { mutate: updateStockItem } = useUpdateStockItem();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  useScrollToTop(scrollRef);
 
   const items = sortStockByStatus(stockQuery.data ?? [], useAgedDays(), useToday());
   const warningItems = items.filter((item) => item.status !== "ready");
@@ -57,6 +56,7 @@ export function StockScreen() {
 
   return (
     <Screen>
+      <ScrollToTop scrollRef={scrollRef} />
       <ScreenTitle
         title="Spice stock"
         subtitle={hasItems ? formatTotals(items.length, warningItems.length) : undefined}
@@ -102,4 +102,4 @@ export function StockScreen() {
       )}
     </Screen>
   );
-}
+});

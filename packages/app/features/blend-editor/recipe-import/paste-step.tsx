@@ -1,4 +1,5 @@
 import { useStock } from "@dabba/app/data/stock/queries";
+import { useIdleTasks } from "@dabba/app/data/use-idle-tasks";
 import { importRecipe } from "@dabba/domain/recipe-import/import-recipe";
 import type { ImportReview } from "@dabba/domain/recipe-import/review";
 import { Button } from "@dabba/ui/elements/button";
@@ -21,6 +22,8 @@ interface PasteStepProps {
 export function PasteStep({ text, onChangeText, onParse }: PasteStepProps) {
   const stock = useStock().data ?? [];
   const [error, setError] = useState<string>();
+  // The first import builds the parser's tables and regular expressions, which is most of its time.
+  useIdleTasks([() => importRecipe(EXAMPLE_TEXT, [])]);
 
   function parseText(recipeText: string) {
     const result = importRecipe(recipeText, stock);

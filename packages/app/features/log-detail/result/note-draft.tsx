@@ -46,7 +46,9 @@ export function NoteDraftProvider({
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const text = draft?.text ?? storedNote;
   const isDirty = draft !== null && draft.status !== "saved";
-  const validationError = noteSchema.safeParse(text).error?.issues[0]?.message;
+  const validationError = draft
+    ? noteSchema.safeParse(draft.text).error?.issues[0]?.message
+    : undefined;
 
   // The same log can be edited on a screen above this one.
   const isFocused = useIsFocused();
