@@ -10,7 +10,7 @@ import { View } from "react-native";
 import { DATA_SETS } from "../sample-data/data-sets";
 import type { DevServices } from "./dev-services";
 import { useDeveloperOptions } from "./option-store";
-import { developerOptionsSchema, OPTION_LABELS, OPTION_NAMES, PERMISSION_NAMES } from "./options";
+import { OPTION_LABELS, OPTION_NAMES, OPTION_VALUES, PERMISSION_NAMES } from "./options";
 import { usePanelActions } from "./use-panel-actions";
 
 const STATUS_TEXTS = {
@@ -86,7 +86,7 @@ export function DeveloperPanel({ services, onClose }: DeveloperPanelProps) {
         </ChipGroup>
         {optionNames.map((name) => (
           <ChipGroup key={name} label={OPTION_LABELS[name]} role="radiogroup">
-            {developerOptionsSchema.shape[name].unwrap().options.map((value) => (
+            {OPTION_VALUES[name].map((value) => (
               <Chip
                 key={value}
                 label={value}

@@ -1,14 +1,12 @@
 import { create } from "zustand";
-import { type DeveloperOptions, developerOptionsSchema } from "./options";
+import { type DeveloperOptions, parseOptions } from "./options";
 
 const STORAGE_KEY = "dabba-developer-options";
 
-export const useDeveloperOptions = create<DeveloperOptions>(() => developerOptionsSchema.parse({}));
+export const useDeveloperOptions = create<DeveloperOptions>(() => parseOptions({}));
 
 export function updateOptions(changes: Record<string, unknown>): void {
-  useDeveloperOptions.setState((options) =>
-    developerOptionsSchema.parse({ ...options, ...changes }),
-  );
+  useDeveloperOptions.setState((options) => parseOptions({ ...options, ...changes }));
 }
 
 /** Restores the options from `storage` and writes each later change to it. */

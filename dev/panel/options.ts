@@ -1,29 +1,25 @@
-import { z } from "zod";
-
 /** The key that opens and closes the panel in a narrow browser window. */
 export const PANEL_SHORTCUT_KEY = "F2";
 
-const permissionSchema = z.enum(["granted", "denied"]).catch("granted");
+const PERMISSION_VALUES = ["granted", "denied"] as const;
 
-/** A missing or outdated stored value falls back to the default. */
-export const developerOptionsSchema = z.object({
-  network: z.enum(["online", "offline"]).catch("online"),
-  server: z.enum(["success", "client-error", "server-error"]).catch("success"),
-  store: z
-    .enum(["success", "cancelled", "error", "pending", "slow", "unavailable"])
-    .catch("success"),
-  databaseReads: z.enum(["normal", "slow", "stalled", "failing"]).catch("normal"),
-  databaseWrites: z.enum(["normal", "failing"]).catch("normal"),
-  camera: permissionSchema,
-  photoLibrary: permissionSchema,
-  notifications: permissionSchema,
-  exactAlarm: permissionSchema,
-});
+/** The first value of each option is its default. */
+export const OPTION_VALUES = {
+  network: ["online", "offline"],
+  server: ["success", "client-error", "server-error"],
+  store: ["success", "cancelled", "error", "pending", "slow", "unavailable"],
+  databaseReads: ["normal", "slow", "stalled", "failing"],
+  databaseWrites: ["normal", "failing"],
+  camera: PERMISSION_VALUES,
+  photoLibrary: PERMISSION_VALUES,
+  notifications: PERMISSION_VALUES,
+  exactAlarm: PERMISSION_VALUES,
+} as const;
 
-export type DeveloperOptions = z.infer<typeof developerOptionsSchema>;
-export type OptionName = keyof DeveloperOptions;
+export type OptionName = keyof typeof OPTION_VALUES;
+export type DeveloperOptions = { [Name in OptionName]: (typeof OPTION_VALUES)[Name][number] };
 
-export const OPTION_NAMES = developerOptionsSchema.keyof().options;
+export const OPTION_NAMES = Object.keys(OPTION_VALUES) as OptionName[];
 export const PERMISSION_NAMES = ["camera", "photoLibrary", "notifications", "exactAlarm"] as const;
 
 export const OPTION_LABELS: Record<OptionName, string> = {
@@ -37,3 +33,12 @@ export const OPTION_LABELS: Record<OptionName, string> = {
   notifications: "Notification permission",
   exactAlarm: "Exact alarm permission",
 };
+
+/** A missing or outdated value falls back to the default. A zod schema would load zod at launch. */
+export function parseOptions(values: Record<string, unknown>): DeveloperOptions {
+  const entries = Object.entries(OPTION_VALUES).map(([name, choices]) => [
+    name,
+    choices.find((choice) => choice === values[name]) ?? choices[0],
+  ]);
+  return Object.fromEntries(entries);
+}

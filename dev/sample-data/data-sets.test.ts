@@ -2,7 +2,7 @@ import { findBlend } from "@dabba/app/data/blends/repository";
 import { logPhotos } from "@dabba/app/db/schema/log-records";
 import { cookLogs } from "@dabba/app/db/schema/notebook";
 import { createTestDatabase } from "@dabba/app/test/database";
-import { recipeSchema } from "@dabba/domain/model/recipe";
+import { recipeSchema } from "@dabba/domain/schemas/recipe";
 import { buildEdgeCaseNotebook } from "./edge-case-notebook";
 import { generateNotebook } from "./generate-notebook";
 import { insertNotebook } from "./insert-notebook";

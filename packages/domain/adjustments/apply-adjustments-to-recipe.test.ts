@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { formatSpiceAmount } from "../amounts/format-amount";
-import { recipeSchema } from "../model/recipe";
+import { recipeSchema } from "../schemas/recipe";
 import {
   amountArbitrary,
   PROPERTY_OPTIONS,

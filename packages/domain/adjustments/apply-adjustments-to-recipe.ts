@@ -7,11 +7,11 @@ import {
   MAX_SALT_PERCENT,
   MAX_SPICE_AMOUNT,
   type Recipe,
-  recipeSchema,
 } from "../model/recipe";
 import { calculateCountedGrams, calculateSaltPercent } from "../scaling/salt";
 import { scaleIngredientLine, scaleSpiceLine } from "../scaling/scale-line";
 import { scaleRecipe } from "../scaling/scale-recipe";
+import { recipeSchema } from "../schemas/recipe";
 import { listAdjustmentRows } from "./adjustment-rows";
 import { toEditableIngredientLine, toEditableSpiceLine } from "./editable-line";
 

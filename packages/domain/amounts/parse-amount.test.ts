@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { amountSchema } from "../model/amount";
+import { amountSchema } from "../schemas/amount";
 import { PROPERTY_OPTIONS } from "../test/arbitraries";
 import { parseAmount } from "./parse-amount";
 

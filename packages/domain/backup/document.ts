@@ -1,14 +1,8 @@
 import { z } from "zod";
-import {
-  COMPARISON_RESULTS,
-  COOK_STATUSES,
-  logAdjustmentSchema,
-  MAX_PHOTO_COUNT,
-  noteSchema,
-  ratingsSchema,
-} from "../model/cook-log";
-import { nameSchema, recipeSchema, scaledRecipeSchema } from "../model/recipe";
+import { COMPARISON_RESULTS, COOK_STATUSES, MAX_PHOTO_COUNT } from "../model/cook-log";
 import type { SpiceStock } from "../model/stock";
+import { logAdjustmentSchema, noteSchema, ratingsSchema } from "../schemas/cook-log";
+import { nameSchema, recipeSchema, scaledRecipeSchema } from "../schemas/recipe";
 
 // docs/backup-format.md describes this format and how to change it.
 

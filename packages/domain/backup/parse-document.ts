@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { spiceStockSchema } from "../model/stock";
+import { spiceStockSchema } from "../schemas/stock";
 import { BackupError } from "./backup-error";
 import { createProgressCounter, type ProgressCallback, splitIntoBatches } from "./batches";
 import { checkReferences } from "./check-references";

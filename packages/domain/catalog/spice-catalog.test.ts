@@ -1,4 +1,4 @@
-import { spiceLineSchema } from "../model/recipe";
+import { spiceLineSchema } from "../schemas/recipe";
 import { findCatalogSpice, SPICE_CATALOG } from "./spice-catalog";
 
 test.each([

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { agedDaysSchema } from "../model/settings";
+import { agedDaysSchema } from "../schemas/settings";
 import { createIntegerFieldSchema } from "./amount-field";
 
 export const agedDaysFormSchema = z.object({ agedDays: createIntegerFieldSchema(agedDaysSchema) });

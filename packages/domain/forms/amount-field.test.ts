@@ -1,4 +1,4 @@
-import { ingredientLineSchema } from "../model/recipe";
+import { ingredientLineSchema } from "../schemas/recipe";
 import { createAmountFieldSchema } from "./amount-field";
 
 const schema = createAmountFieldSchema({

@@ -1,16 +1,16 @@
 import { z } from "zod";
 import { formatAmountInput } from "../amounts/format-amount";
 import type { Amount } from "../model/amount";
+import type { NamedRecipe } from "../model/recipe";
+import { isSameRecipe } from "../recipe/is-same-recipe";
+import { calculateCountedGrams, calculateSaltGrams } from "../scaling/salt";
 import {
   ingredientLineSchema,
-  type NamedRecipe,
   nameSchema,
   recipeSchema,
   spiceLineSchema,
   stepSchema,
-} from "../model/recipe";
-import { isSameRecipe } from "../recipe/is-same-recipe";
-import { calculateCountedGrams, calculateSaltGrams } from "../scaling/salt";
+} from "../schemas/recipe";
 import { createAmountFieldSchema } from "./amount-field";
 
 /** Parses the editor's values into a `NamedRecipe`. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { adjustedSaltGramsSchema } from "../model/cook-log";
 import { roundSaltGrams } from "../scaling/salt";
+import { adjustedSaltGramsSchema } from "../schemas/cook-log";
 import { createAmountFieldSchema } from "./amount-field";
 
 /** The form of a log's salt adjustment. */

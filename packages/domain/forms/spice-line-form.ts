@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import { formatAmountInput } from "../amounts/format-amount";
-import { type SpiceLine, spiceLineSchema } from "../model/recipe";
+import type { SpiceLine } from "../model/recipe";
+import { spiceLineSchema } from "../schemas/recipe";
 import { createAmountFieldSchema } from "./amount-field";
 
 export const spiceLineFormSchema = spiceLineSchema.extend({

@@ -1,5 +1,6 @@
 import type { z } from "zod";
-import { type Step, stepSchema } from "../model/recipe";
+import type { Step } from "../model/recipe";
+import { stepSchema } from "../schemas/recipe";
 import { createIntegerFieldSchema } from "./amount-field";
 
 export const stepFormSchema = stepSchema.extend({

@@ -1,7 +1,8 @@
 import type { z } from "zod";
 import { toCalendarDate } from "../dates/calendar-date";
-import { type SpiceStock, spiceStockSchema } from "../model/stock";
+import type { SpiceStock } from "../model/stock";
 import { getNameKey } from "../name-key";
+import { spiceStockSchema } from "../schemas/stock";
 
 /**
  * Requires a name that no item of `stock` has, other than the item `editedId`. Only the form rejects

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
-import { recipeSchema, spiceLineSchema } from "../model/recipe";
-import { createTextSchema } from "../model/text";
+import { recipeSchema, spiceLineSchema } from "../schemas/recipe";
+import { createTextSchema } from "../schemas/text";
 import { buildImportedRecipe } from "./edit-review";
 import { importRecipe } from "./import-recipe";
 

@@ -1,6 +1,6 @@
 import { formatAmountInput } from "../amounts/format-amount";
 import { isZeroAmount } from "../model/amount";
-import { ingredientLineSchema } from "../model/recipe";
+import { ingredientLineSchema } from "../schemas/recipe";
 import { toIngredientFormValues } from "../unit-conversion/ingredient-form";
 import { getDefaultCountsForSalt } from "../unit-conversion/ingredient-table";
 import { calculateWeight, toIngredientMeasure } from "./item-weight";

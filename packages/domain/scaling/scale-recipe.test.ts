@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { formatScaledIngredientGrams, formatScaledSpiceAmount } from "../amounts/format-amount";
-import { scaledRecipeSchema } from "../model/recipe";
+import { scaledRecipeSchema } from "../schemas/recipe";
 import { PROPERTY_OPTIONS, recipeArbitrary, servingsArbitrary } from "../test/arbitraries";
 import { buildIngredientLine, buildRecipe, buildSpiceLine } from "../test/builders";
 import { scaleRecipe } from "./scale-recipe";

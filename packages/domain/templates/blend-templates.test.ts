@@ -1,5 +1,5 @@
 import { findCatalogSpice } from "../catalog/spice-catalog";
-import { recipeSchema } from "../model/recipe";
+import { recipeSchema } from "../schemas/recipe";
 import { BLEND_TEMPLATES } from "./blend-templates";
 
 describe.each(BLEND_TEMPLATES)("$id", ({ recipe }) => {

@@ -2,8 +2,10 @@ import { z } from "zod";
 import { formatAmountInput } from "../amounts/format-amount";
 import { parseAmount } from "../amounts/parse-amount";
 import { createAmountFieldSchema } from "../forms/amount-field";
-import { amountSchema, isZeroAmount } from "../model/amount";
-import { type IngredientLine, ingredientLineSchema } from "../model/recipe";
+import { isZeroAmount } from "../model/amount";
+import type { IngredientLine } from "../model/recipe";
+import { amountSchema } from "../schemas/amount";
+import { ingredientLineSchema } from "../schemas/recipe";
 import { convertToGrams, type GramConversion } from "./convert-to-grams";
 import { INGREDIENT_UNITS } from "./ingredient-units";
 

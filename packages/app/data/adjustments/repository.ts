@@ -5,7 +5,8 @@ import { RecordNotFoundError } from "@dabba/app/db/errors";
 import { insertRows } from "@dabba/app/db/insert-rows";
 import { logAdjustments } from "@dabba/app/db/schema/log-records";
 import { cookLogs } from "@dabba/app/db/schema/notebook";
-import { type LogAdjustment, logAdjustmentSchema } from "@dabba/domain/model/cook-log";
+import type { LogAdjustment } from "@dabba/domain/model/cook-log";
+import { logAdjustmentSchema } from "@dabba/domain/schemas/cook-log";
 import { eq } from "drizzle-orm";
 
 type WithOptionalId<Union> = Union extends unknown ? Omit<Union, "id"> & { id?: string } : never;

@@ -3,14 +3,10 @@ import { checkVersionLimit } from "@dabba/app/data/limits/repository";
 import type { Database, Executor } from "@dabba/app/db/database";
 import type { EditorTarget } from "@dabba/app/db/schema/drafts";
 import { blends, blendVersions, cookLogs } from "@dabba/app/db/schema/notebook";
-import {
-  type NamedRecipe,
-  nameSchema,
-  type Recipe,
-  recipeSchema,
-} from "@dabba/domain/model/recipe";
+import type { NamedRecipe, Recipe } from "@dabba/domain/model/recipe";
 import { getNameKey } from "@dabba/domain/name-key";
 import { isSameRecipe } from "@dabba/domain/recipe/is-same-recipe";
+import { nameSchema, recipeSchema } from "@dabba/domain/schemas/recipe";
 import { eq, max } from "drizzle-orm";
 import { findVersion, insertVersions, replaceRecipe } from "./version-repository";
 

@@ -1,7 +1,7 @@
 import { findVersion } from "@dabba/app/data/blends/version-repository";
 import type { Executor } from "@dabba/app/db/database";
-import { servingsSchema } from "@dabba/domain/model/recipe";
 import { scaleRecipe } from "@dabba/domain/scaling/scale-recipe";
+import { servingsSchema } from "@dabba/domain/schemas/recipe";
 import { readLogs } from "./detail-repository";
 
 export interface CookRequest {

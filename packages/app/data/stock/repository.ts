@@ -2,8 +2,9 @@ import type { Executor } from "@dabba/app/db/database";
 import { blends, blendVersions } from "@dabba/app/db/schema/notebook";
 import { spiceLines } from "@dabba/app/db/schema/recipe-lines";
 import { spiceStock } from "@dabba/app/db/schema/stock";
-import { type SpiceStock, spiceStockSchema } from "@dabba/domain/model/stock";
+import type { SpiceStock } from "@dabba/domain/model/stock";
 import { getNameKey } from "@dabba/domain/name-key";
+import { spiceStockSchema } from "@dabba/domain/schemas/stock";
 import { desc, eq, getTableColumns } from "drizzle-orm";
 
 /** Without an `id`, a new item. */

@@ -1,10 +1,7 @@
 import { useEnqueueFeedback } from "@dabba/app/data/feedback/queries";
 import { useStartFeedbackSync } from "@dabba/app/provider/feedback-queue";
-import {
-  type FeedbackFormValues,
-  type FeedbackItem,
-  feedbackFormSchema,
-} from "@dabba/domain/model/feedback";
+import type { FeedbackFormValues, FeedbackItem } from "@dabba/domain/model/feedback";
+import { feedbackFormSchema } from "@dabba/domain/schemas/feedback";
 import { zodResolver } from "@hookform/resolvers/zod";
 import Constants from "expo-constants";
 import { useRef, useState } from "react";

@@ -1,5 +1,5 @@
 import { FormTextField } from "@dabba/app/components/form-text-field";
-import { restoreCodeSchema } from "@dabba/domain/model/restore-code";
+import { restoreCodeSchema } from "@dabba/domain/schemas/restore-code";
 import { Button } from "@dabba/ui/elements/button";
 import { Sheet, SheetBody } from "@dabba/ui/elements/sheet";
 import { zodResolver } from "@hookform/resolvers/zod";

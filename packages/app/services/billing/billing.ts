@@ -2,7 +2,7 @@ import { getEntitlement } from "@dabba/app/data/entitlement/repository";
 import type { Connectivity } from "@dabba/app/services/connectivity";
 import type { CrashReporter } from "@dabba/app/services/crash-reporter";
 import type { StoreClient, StorePurchase } from "@dabba/app/services/store-client";
-import { restoreCodeSchema } from "@dabba/domain/model/restore-code";
+import { restoreCodeSchema } from "@dabba/domain/schemas/restore-code";
 import pTimeout, { TimeoutError } from "p-timeout";
 import { match } from "ts-pattern";
 import type { Billing, BillingOutcome, ConnectionFailure } from "./types";

@@ -1,7 +1,7 @@
 import { DiscardDialog } from "@dabba/app/components/discard-dialog";
 import { useSetNote } from "@dabba/app/data/logs/queries";
 import { useAppStateChange } from "@dabba/app/provider/use-app-state-change";
-import { noteSchema } from "@dabba/domain/model/cook-log";
+import { noteSchema } from "@dabba/domain/schemas/cook-log";
 import { useIsFocused, usePreventRemove } from "expo-router";
 import { createContext, type PropsWithChildren, use, useState } from "react";
 import { useDebouncedCallback } from "use-debounce";

@@ -1,4 +1,5 @@
-import { countCharacters, createTextSchema } from "./text";
+import { countCharacters } from "../model/text";
+import { createTextSchema } from "./text";
 
 test("counts an emoji as one character", () => {
   expect(countCharacters("a🍛")).toBe(2);
