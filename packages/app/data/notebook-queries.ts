@@ -1,6 +1,7 @@
 import type { Database } from "@dabba/app/db/database";
 import { useDatabase } from "@dabba/app/provider/database";
 import {
+  hashKey,
   type InfiniteData,
   keepPreviousData,
   type QueryClient,
@@ -9,6 +10,7 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
+import { useCallback } from "react";
 import type { Page } from "./pagination";
 import { useFocusedRefetch } from "./use-focused-refetch";
 
@@ -84,13 +86,14 @@ export function useNotebookList<Item, Cursor>(
     enabled: useFocusedRefetch(queryKey),
   });
 
-  async function loadNextPage() {
-    const options = { cancelRefetch: false };
+  const { refetch, fetchNextPage } = query;
+  const queryHash = hashKey(queryKey);
+  const loadNextPage = useCallback(async () => {
+    const isOutdated = () => queryClient.getQueryCache().get(queryHash)?.state.isInvalidated;
     // Appending a page to outdated ones would mark all of them as current.
-    if (queryClient.getQueryState(queryKey)?.isInvalidated) await query.refetch(options);
-    if (queryClient.getQueryState(queryKey)?.isInvalidated) return;
-    await query.fetchNextPage(options);
-  }
+    if (isOutdated()) await refetch({ cancelRefetch: false });
+    if (!isOutdated()) await fetchNextPage({ cancelRefetch: false });
+  }, [queryClient, queryHash, refetch, fetchNextPage]);
 
   return { query, loadNextPage };
 }

@@ -1,9 +1,18 @@
 import { OverlayHost } from "@dabba/ui/elements/overlay-host";
 import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
-import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { DefaultTheme, type NativeStackNavigationOptions, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
 import { useNotificationTaps } from "./use-notification-taps";
+
+/** `Stack.Screen` elements would reorder the routes, which renders the app twice at launch. */
+const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
+  "pre-cook-check": { presentation: "transparentModal", animation: "none" },
+  editor: { animation: "slide_from_bottom" },
+  // Pro can open above Pre-cook Check, and only a modal screen can cover a modal one.
+  pro: { presentation: "fullScreenModal", animation: "slide_from_bottom" },
+  "share-card": { animation: "slide_from_bottom" },
+};
 
 export function RootStack() {
   const scheme = useThemeScheme();
@@ -23,22 +32,9 @@ export function RootStack() {
   return (
     <ThemeProvider value={theme}>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({ headerShown: false, ...ROUTE_OPTIONS[route.name] })}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen
-          name="pre-cook-check"
-          options={{ presentation: "transparentModal", animation: "none" }}
-        />
-        <Stack.Screen name="editor" options={{ animation: "slide_from_bottom" }} />
-        {/* Pro can open above Pre-cook Check, and only a modal screen can cover a modal one. */}
-        <Stack.Screen
-          name="pro"
-          options={{ presentation: "fullScreenModal", animation: "slide_from_bottom" }}
-        />
-        <Stack.Screen name="share-card" options={{ animation: "slide_from_bottom" }} />
-      </Stack>
+      />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { useEntitlement } from "@dabba/app/data/entitlement/queries";
 import { LimitReachedError } from "@dabba/app/data/limits/limit-reached-error";
 import { router, useIsFocused } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef } from "react";
 
 /**
  * Returns an error handler for a mutation that a free limit can refuse. It opens Pro, and calls
@@ -22,9 +22,9 @@ export function useLimitHandler(): (error: Error, retry: () => void) => void {
     if (isFocused) runPendingRetry();
   }, [isFocused]);
 
-  return (error, retry) => {
+  return useCallback((error, retry) => {
     if (!(error instanceof LimitReachedError)) return;
     retryRef.current = retry;
     router.navigate({ pathname: "/pro", params: { limit: error.limit } });
-  };
+  }, []);
 }

@@ -2,16 +2,21 @@ import { PhaseHeading } from "@dabba/app/components/phase-heading";
 import { SpiceRows } from "@dabba/app/components/spice-rows";
 import { formatCount } from "@dabba/domain/format-count";
 import type { ScaledRecipe } from "@dabba/domain/model/recipe";
-import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
+import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { Card } from "@dabba/ui/elements/card";
+import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { View } from "react-native";
 
+/** The rows that usually fit on the screen below the chart. */
+const INITIAL_ROW_COUNT = 5;
+
 export function SpiceSection({ spices, servings }: Pick<ScaledRecipe, "spices" | "servings">) {
+  const mountedSpices = useDeferredItems(sortSpicesByPhase(spices), INITIAL_ROW_COUNT);
   return (
     <Section title="Spices" detail={`for ${formatCount(servings, "serving")}`}>
       <Card className="py-1">
-        {groupSpicesByPhase(spices).map(({ phase, lines }) => (
+        {groupSpicesByPhase(mountedSpices).map(({ phase, lines }) => (
           <View key={phase}>
             <PhaseHeading phase={phase} />
             <SpiceRows spices={lines} />

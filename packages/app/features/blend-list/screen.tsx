@@ -10,7 +10,7 @@ import { SearchField } from "@dabba/ui/elements/search-field";
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Plus from "lucide-react-native/icons/plus";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { BlendList } from "./blend-list";
 import { BlendListEmptyState } from "./empty-state";
@@ -24,7 +24,7 @@ function openNewBlend() {
   router.navigate("/editor");
 }
 
-export const BlendListScreen = memo(function BlendListScreen() {
+export function BlendListScreen() {
   const [searchText, setSearchText] = useState("");
   const [isTemplateSheetOpen, setIsTemplateSheetOpen] = useState(false);
   const { blendCount = 0, logCount = 0, archivedCount = 0 } = useBlendTotals().data ?? {};
@@ -79,4 +79,4 @@ export const BlendListScreen = memo(function BlendListScreen() {
       {isTemplateSheetOpen && <TemplateSheet onClose={() => setIsTemplateSheetOpen(false)} />}
     </Screen>
   );
-});
+}

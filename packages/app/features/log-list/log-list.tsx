@@ -3,7 +3,7 @@ import type { LogDetail } from "@dabba/app/data/logs/detail-repository";
 import { formatMonth } from "@dabba/domain/dates/format-date";
 import { groupBy } from "@dabba/domain/group-by";
 import { Text } from "@dabba/ui/elements/text";
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { LogCard } from "./log-card";
 
 const ROWS_PER_SCREEN = 7;
@@ -30,7 +30,7 @@ interface LogListProps {
   onEndReached: () => void;
 }
 
-export function LogList({ logs, onEndReached }: LogListProps) {
+export const LogList = memo(function LogList({ logs, onEndReached }: LogListProps) {
   const rows = useMemo(() => buildRows(logs), [logs]);
   return (
     <PagedList<Row>
@@ -41,4 +41,4 @@ export function LogList({ logs, onEndReached }: LogListProps) {
       renderItem={renderRow}
     />
   );
-}
+});

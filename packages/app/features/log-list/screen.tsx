@@ -8,7 +8,7 @@ import { FREE_LOG_LIMIT } from "@dabba/domain/limits";
 import { Screen } from "@dabba/ui/elements/screen";
 import { ScreenTitle } from "@dabba/ui/elements/screen-title";
 import { SearchField } from "@dabba/ui/elements/search-field";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { BlendFilter } from "./blend-filter";
 import { LogListEmptyState } from "./empty-state";
@@ -21,7 +21,7 @@ function describeUsage(logCount: number, isPro: boolean): string {
     : `${logCount} of ${FREE_LOG_LIMIT} free logs used`;
 }
 
-export const LogListScreen = memo(function LogListScreen() {
+export function LogListScreen() {
   const [searchText, setSearchText] = useState("");
   const [selectedBlendId, setSelectedBlendId] = useState<string | null>(null);
   const logCount = useUsage().data?.logCount ?? 0;
@@ -64,4 +64,4 @@ export const LogListScreen = memo(function LogListScreen() {
       </QueryContent>
     </Screen>
   );
-});
+}

@@ -1,77 +1,21 @@
-import { QueryContent } from "@dabba/app/components/query-content";
 import type { CookRequest } from "@dabba/app/data/logs/cook-plan";
-import { useCookPlan, useStartCook } from "@dabba/app/data/logs/queries";
-import { useStock } from "@dabba/app/data/stock/queries";
-import { goBack } from "@dabba/app/navigation/go-back";
+import { useStartCook } from "@dabba/app/data/logs/queries";
 import { useLimitHandler } from "@dabba/app/navigation/use-limit-handler";
-import { formatSaltGrams } from "@dabba/domain/amounts/format-amount";
-import { formatCount } from "@dabba/domain/format-count";
-import type { ScaledRecipe } from "@dabba/domain/model/recipe";
-import { hasSaltBasis } from "@dabba/domain/scaling/salt";
-import { Button } from "@dabba/ui/elements/button";
-import { Sheet, SheetBody } from "@dabba/ui/elements/sheet";
-import { Skeleton, SkeletonBlock } from "@dabba/ui/elements/skeleton";
 import { router, useIsFocused } from "expo-router";
-import { LastNoteCard } from "./last-note-card";
-import { StockCheck } from "./stock-check";
-
-function describeCook({
-  versionNumber,
-  recipe,
-}: {
-  versionNumber: number;
-  recipe: ScaledRecipe;
-}): string {
-  const parts = [`Version ${versionNumber}`, formatCount(recipe.servings, "serving")];
-  if (hasSaltBasis(recipe)) parts.push(`${formatSaltGrams(recipe.saltGrams)} salt`);
-  return parts.join(" · ");
-}
+import { useCallback } from "react";
+import { CheckSheet } from "./check-sheet";
 
 export function PreCookCheckScreen(request: CookRequest) {
-  const planQuery = useCookPlan(request);
-  const stockQuery = useStock();
-  const startCook = useStartCook();
+  const { mutate: startCook } = useStartCook();
   const handleLimit = useLimitHandler();
 
-  function createLog() {
-    startCook.mutate(request, {
+  const createLog = useCallback(() => {
+    startCook(request, {
       onSuccess: (logId) => router.replace(`/logs/${logId}`),
       onError: (error) => handleLimit(error, createLog),
     });
-  }
+  }, [startCook, handleLimit, request]);
 
   // An open sheet intercepts the back button, which Pro needs while it is above this screen.
-  if (!useIsFocused()) return null;
-  return (
-    <Sheet
-      title="Before you cook"
-      subtitle={planQuery.data ? describeCook(planQuery.data) : undefined}
-      onClose={goBack}
-    >
-      <QueryContent query={planQuery} subject="this blend" skeleton={<PreCookCheckSkeleton />}>
-        {({ lastNote, recipe }) => (
-          <SheetBody
-            footer={
-              <>
-                <Button label="Cancel" variant="secondary" className="flex-1" onPress={goBack} />
-                <Button label="Continue" className="flex-1" onPress={createLog} />
-              </>
-            }
-          >
-            {lastNote && <LastNoteCard {...lastNote} />}
-            <StockCheck stockQuery={stockQuery} spices={recipe.spices} />
-          </SheetBody>
-        )}
-      </QueryContent>
-    </Sheet>
-  );
-}
-
-function PreCookCheckSkeleton() {
-  return (
-    <Skeleton className="pb-4">
-      <SkeletonBlock className="h-40" />
-      <SkeletonBlock className="h-[52px]" />
-    </Skeleton>
-  );
+  return useIsFocused() && <CheckSheet {...request} onContinue={createLog} />;
 }

@@ -18,7 +18,7 @@ export interface LineView<Line> {
 }
 
 /** The spice rows that fit on the first screen of the editor or of the import review. */
-export const INITIAL_SPICE_ROW_COUNT = 7;
+export const INITIAL_SPICE_ROW_COUNT = 6;
 
 export const SPICE_VIEW: LineView<SpiceLine> = {
   noun: "spice",

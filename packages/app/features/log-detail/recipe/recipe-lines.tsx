@@ -15,15 +15,18 @@ import {
   formatSaltRow,
   formatSpiceRow,
 } from "@dabba/domain/adjustments/format-row";
-import { groupSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
+import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { Card } from "@dabba/ui/elements/card";
-import { Deferred } from "@dabba/ui/elements/deferred";
+import { Deferred, useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows, Separator } from "@dabba/ui/elements/separator";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { AdjustmentSheet, NEW_LINE_KEYS } from "./adjustment-sheet";
 import { RecipeRow } from "./recipe-row";
+
+/** The spice rows that usually fit on the screen: below the current step, or from the top. */
+const INITIAL_ROW_COUNTS = { checklist: 5, record: 10 };
 
 interface RecipeLinesProps {
   log: CookLog;
@@ -41,6 +44,10 @@ export const RecipeLines = memo(function RecipeLines({
   const { mutate: deleteAdjustment } = useDeleteAdjustment(log.id);
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const rows = listAdjustmentRows(log.snapshot, log.adjustments);
+  const mountedSpiceRows = useDeferredItems(
+    sortSpicesByPhase(rows.spices),
+    INITIAL_ROW_COUNTS[onCheck ? "checklist" : "record"],
+  );
 
   const getRowProps = ({ key, actual, adjustment }: SpiceRow | IngredientRow | SaltRow) => ({
     lineKey: key,
@@ -56,7 +63,7 @@ export const RecipeLines = memo(function RecipeLines({
     <>
       <Section title="Spices" detail="Tap an amount to change it">
         <Card className="py-1">
-          {groupSpicesByPhase(rows.spices).map(({ phase, lines }) => (
+          {groupSpicesByPhase(mountedSpiceRows).map(({ phase, lines }) => (
             <View key={phase}>
               <PhaseHeading phase={phase} />
               <SeparatedRows>
