@@ -66,26 +66,10 @@ export interface BackupDocument extends BackupRecords {
   createdAt: number;
 }
 
-export type RecordCounts = Record<keyof BackupRecords | "photos", number>;
-
 export function buildDocument(records: BackupRecords, createdAt: number): BackupDocument {
   return { format: BACKUP_FORMAT, formatVersion: BACKUP_FORMAT_VERSION, createdAt, ...records };
 }
 
 export function getPhotoPaths(logs: BackupLog[]): string[] {
   return logs.flatMap((log) => log.photos.map((photo) => photo.path));
-}
-
-export function countRecords({ blends, versions, logs, stock }: BackupRecords): RecordCounts {
-  return {
-    blends: blends.length,
-    versions: versions.length,
-    logs: logs.length,
-    photos: getPhotoPaths(logs).length,
-    stock: stock.length,
-  };
-}
-
-export function hasRecords(counts: RecordCounts): boolean {
-  return Object.values(counts).some((count) => count > 0);
 }

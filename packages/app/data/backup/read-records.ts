@@ -10,13 +10,9 @@ import {
   type ProgressCallback,
   splitIntoBatches,
 } from "@dabba/domain/backup/batches";
-import type {
-  BackupLog,
-  BackupRecords,
-  BackupVersion,
-  RecordCounts,
-} from "@dabba/domain/backup/document";
+import type { BackupLog, BackupRecords, BackupVersion } from "@dabba/domain/backup/document";
 import { type MergePlan, planMerge } from "@dabba/domain/backup/plan-merge";
+import type { RecordCounts } from "@dabba/domain/backup/record-counts";
 import { groupBy } from "@dabba/domain/group-by";
 import { count, inArray } from "drizzle-orm";
 

@@ -2,7 +2,7 @@ import { QueryContent } from "@dabba/app/components/query-content";
 import { EmptyTin } from "@dabba/app/components/spice-tin";
 import { useRecordCounts } from "@dabba/app/data/backup/queries";
 import { useSettings } from "@dabba/app/data/settings/queries";
-import { hasRecords } from "@dabba/domain/backup/document";
+import { hasRecords } from "@dabba/domain/backup/record-counts";
 import { formatFullDate } from "@dabba/domain/dates/format-date";
 import { Button } from "@dabba/ui/elements/button";
 import { Notice } from "@dabba/ui/elements/notice";

@@ -1,4 +1,4 @@
-import type { RecordCounts } from "@dabba/domain/backup/document";
+import type { RecordCounts } from "@dabba/domain/backup/record-counts";
 import { groupThousands } from "@dabba/domain/format-count";
 import { Badge } from "@dabba/ui/elements/badge";
 import { Card } from "@dabba/ui/elements/card";

@@ -1,6 +1,6 @@
 import { goBack } from "@dabba/app/navigation/go-back";
 import type { OpenedBackup } from "@dabba/app/services/backup/open-backup";
-import { countRecords, hasRecords } from "@dabba/domain/backup/document";
+import { countRecords, hasRecords } from "@dabba/domain/backup/record-counts";
 import { formatFullDate } from "@dabba/domain/dates/format-date";
 import { Button } from "@dabba/ui/elements/button";
 import FileArchive from "lucide-react-native/icons/file-archive";

@@ -1,4 +1,4 @@
-import type { RecordCounts } from "@dabba/domain/backup/document";
+import type { RecordCounts } from "@dabba/domain/backup/record-counts";
 import { Button } from "@dabba/ui/elements/button";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";

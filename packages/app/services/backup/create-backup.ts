@@ -5,11 +5,10 @@ import {
   type BackupDocument,
   type BackupLog,
   buildDocument,
-  countRecords,
   getPhotoPaths,
-  type RecordCounts,
 } from "@dabba/domain/backup/document";
 import { parseDocument } from "@dabba/domain/backup/parse-document";
+import { countRecords, type RecordCounts } from "@dabba/domain/backup/record-counts";
 import { toCalendarDate } from "@dabba/domain/dates/calendar-date";
 import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js";
 import {

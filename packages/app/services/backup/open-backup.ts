@@ -2,13 +2,9 @@ import { readMergePlan } from "@dabba/app/data/backup/read-records";
 import { isPhotoPath } from "@dabba/app/services/photo-path";
 import { BackupError } from "@dabba/domain/backup/backup-error";
 import { createProgressCounter, type ProgressCallback } from "@dabba/domain/backup/batches";
-import {
-  type BackupDocument,
-  countRecords,
-  getPhotoPaths,
-  type RecordCounts,
-} from "@dabba/domain/backup/document";
+import { type BackupDocument, getPhotoPaths } from "@dabba/domain/backup/document";
 import { parseDocument } from "@dabba/domain/backup/parse-document";
+import { countRecords, type RecordCounts } from "@dabba/domain/backup/record-counts";
 import { DOCUMENT_ENTRY_NAME, MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES } from "./archive-format";
 import { type ArchiveEntries, readEntries, readEntry } from "./archive-reader";
 import type { BackupContext } from "./context";

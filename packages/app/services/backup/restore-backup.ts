@@ -2,12 +2,8 @@ import { insertRecords } from "@dabba/app/data/backup/insert-records";
 import { readMergePlan, readReferencedPhotoPaths } from "@dabba/app/data/backup/read-records";
 import { buildPhotoPath } from "@dabba/app/services/photo-path";
 import { createProgressCounter } from "@dabba/domain/backup/batches";
-import {
-  type BackupLog,
-  countRecords,
-  getPhotoPaths,
-  type RecordCounts,
-} from "@dabba/domain/backup/document";
+import { type BackupLog, getPhotoPaths } from "@dabba/domain/backup/document";
+import { countRecords, type RecordCounts } from "@dabba/domain/backup/record-counts";
 import type { BackupContext } from "./context";
 import type { OpenedBackup } from "./open-backup";
 
