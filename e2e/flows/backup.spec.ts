@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { loadDataSet, openApp } from "../support/app";
 import { chooseBackup } from "../support/choose-backup";
+import { getVisibleText } from "../support/get-visible-text";
 import { test } from "../support/test";
 
 test("a backup restores the notebook and its photos on a fresh install", async ({ page }) => {
@@ -20,7 +21,7 @@ test("a backup restores the notebook and its photos on a fresh install", async (
   await expect(page.getByLabel("Photos, 5, 5 new")).toBeVisible();
   await page.getByRole("button", { name: "Add to my notebook" }).click();
   await page.getByRole("button", { name: "Go to my blends" }).click();
-  await expect(page.getByText("Sunday keema")).toBeVisible();
+  await expect(getVisibleText(page, "Sunday keema")).toBeVisible();
 
   await page.getByRole("tab", { name: "Logs" }).click();
   const photo = page.getByRole("img", { name: "Photo of the dish" }).first();

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { openApp } from "../support/app";
+import { getVisibleText } from "../support/get-visible-text";
 import { test } from "../support/test";
 import { waitForRender } from "../support/wait-for-render";
 
@@ -45,7 +46,7 @@ for (const scrollOffset of [0, 400]) {
     await expect.poll(getLevelTop).toBe(expectedTop);
 
     await level.click();
-    await page.getByText("Sweetness 3 → 5").waitFor();
+    await getVisibleText(page, "Sweetness 3 → 5").waitFor();
     await waitForRender(page);
 
     await expect.poll(getLevelTop).toBe(expectedTop);

@@ -1,3 +1,4 @@
+import { getVisibleText } from "../support/get-visible-text";
 import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
@@ -14,7 +15,7 @@ export const scenes: Scene[] = [
     dataSet: "edge-cases",
     async open(page) {
       await page.getByRole("button", { name: /^Archived/ }).click();
-      await page.getByText("Student curry").waitFor();
+      await getVisibleText(page, "Student curry").waitFor();
     },
   },
   {

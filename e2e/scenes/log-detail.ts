@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { setDeveloperOption } from "../support/app";
+import { getVisibleText } from "../support/get-visible-text";
 import { buildReadScenes } from "../support/read-scenes";
 import type { Scene } from "../support/scene";
 
@@ -14,13 +15,13 @@ async function pressButtons(page: Page, ...names: string[]) {
 function createOpener(text: string, ...buttonNames: string[]): Scene["open"] {
   return async (page) => {
     await pressButtons(page, ...buttonNames);
-    await page.getByText(text).last().waitFor();
+    await getVisibleText(page, text).last().waitFor();
   };
 }
 
 async function openRecipe(page: Page, visibleText: string) {
   await page.getByRole("tab", { name: "Recipe" }).click();
-  await page.getByText(visibleText).last().scrollIntoViewIfNeeded();
+  await getVisibleText(page, visibleText).last().scrollIntoViewIfNeeded();
 }
 
 export const scenes: Scene[] = [

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getVisibleText } from "../support/get-visible-text";
 import type { Scene } from "../support/scene";
 
 const requestCook = (page: Page) => page.getByRole("button", { name: "Cook with this" }).click();
@@ -10,7 +11,7 @@ export const scenes: Scene[] = [
     path: "/blends/chicken-curry",
     async open(page) {
       await requestCook(page);
-      await page.getByText("Out of stock").waitFor();
+      await getVisibleText(page, "Out of stock").waitFor();
     },
   },
   {

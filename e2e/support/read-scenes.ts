@@ -1,4 +1,5 @@
 import type { AppSetup } from "./app";
+import { getVisibleText } from "./get-visible-text";
 import type { Scene } from "./scene";
 
 /** The "loading" and "error" scenes of a screen that reads `subject`, such as "your logs". */
@@ -14,7 +15,7 @@ export function buildReadScenes(setup: AppSetup, subject: string): Scene[] {
       ...setup,
       name: "error",
       options: { databaseReads: "failing" },
-      open: (page) => page.getByText(`Couldn't open ${subject}`).waitFor(),
+      open: (page) => getVisibleText(page, `Couldn't open ${subject}`).waitFor(),
     },
   ];
 }
