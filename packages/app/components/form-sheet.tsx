@@ -12,12 +12,15 @@ import {
 import type { z } from "zod";
 import { DiscardDialog } from "./discard-dialog";
 
+/** Runs `action`, after a confirmation if a field has changed. */
+type ConfirmDiscard = (action: () => void) => void;
+
 /** The props that the owner of a form sheet supplies. Only the owner closes the sheet. */
 export interface FormSheetOptions<Output> {
   title: string;
   subtitle?: string;
-  /** Shown above the fields. */
-  header?: ReactNode;
+  /** Shown above the fields. An action that replaces them must go through `confirmDiscard`. */
+  renderHeader?: (confirmDiscard: ConfirmDiscard) => ReactNode;
   /** Called by Done with the parsed values. */
   onSubmit: (output: Output) => void;
   /** Called when the sheet is dismissed, after a confirmation if a field has changed. */
@@ -39,26 +42,26 @@ interface FormSheetProps<Values extends FieldValues, Output> extends FormSheetOp
 export function FormSheet<Values extends FieldValues, Output>(
   props: FormSheetProps<Values, Output>,
 ) {
-  const { title, subtitle, onClose } = props;
+  const { title, subtitle, renderHeader, onClose } = props;
   const isDirtyRef = useRef(false);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [discardRequest, setDiscardRequest] = useState<{ action: () => void } | null>(null);
 
-  function requestClose() {
-    if (isDirtyRef.current) setIsConfirming(true);
-    else onClose();
+  function confirmDiscard(action: () => void) {
+    if (isDirtyRef.current) setDiscardRequest({ action });
+    else action();
   }
 
   return (
     <>
-      <Sheet title={title} subtitle={subtitle} onClose={requestClose}>
-        <SheetForm {...props} isDirtyRef={isDirtyRef} />
+      <Sheet title={title} subtitle={subtitle} onClose={() => confirmDiscard(onClose)}>
+        <SheetForm {...props} header={renderHeader?.(confirmDiscard)} isDirtyRef={isDirtyRef} />
       </Sheet>
-      {isConfirming && (
+      {discardRequest && (
         <DiscardDialog
           title="Discard what you entered?"
           message="Tap Done to keep it."
-          onDiscard={onClose}
-          onCancel={() => setIsConfirming(false)}
+          onDiscard={discardRequest.action}
+          onCancel={() => setDiscardRequest(null)}
         />
       )}
     </>
@@ -76,7 +79,7 @@ function SheetForm<Values extends FieldValues, Output>({
   onAddAnother,
   secondaryAction,
   children,
-}: FormSheetProps<Values, Output> & { isDirtyRef: Ref<boolean> }) {
+}: FormSheetProps<Values, Output> & { header: ReactNode; isDirtyRef: Ref<boolean> }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initialValues });
   const { isDirty } = form.formState;
   const [hasAddedOutput, setHasAddedOutput] = useState(false);

@@ -57,19 +57,20 @@ export function EntrySheet({ entry, stepIndex = 0, review, onChange, onClose }: 
     const options: FormSheetOptions<Line> = {
       title: doubt ? "Fix this line" : "Edit this line",
       subtitle: doubt ? DOUBT_MESSAGES[doubt] : undefined,
-      header: !isSplit && (
-        <>
-          <Notice icon={Quote} tone={doubt ? "warning" : "muted"} message={entry.sourceText} />
-          <SegmentedControl
-            label="Kind of line"
-            optionRole="tab"
-            options={LINE_KINDS}
-            getOptionLabel={(option) => LINE_KIND_LABELS[option]}
-            value={kind}
-            onSelect={setKind}
-          />
-        </>
-      ),
+      renderHeader: (confirmDiscard) =>
+        !isSplit && (
+          <>
+            <Notice icon={Quote} tone={doubt ? "warning" : "muted"} message={entry.sourceText} />
+            <SegmentedControl
+              label="Kind of line"
+              optionRole="tab"
+              options={LINE_KINDS}
+              getOptionLabel={(option) => LINE_KIND_LABELS[option]}
+              value={kind}
+              onSelect={(option) => option !== kind && confirmDiscard(() => setKind(option))}
+            />
+          </>
+        ),
       onClose,
       onSubmit: (line) => commitReview(replaceEntry(review, entry.id, toImportedLine(line))),
     };

@@ -1,4 +1,4 @@
-import { findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
+import { fillField, findButton, pressButton, pressControl } from "@dabba/mobile/test/interactions";
 import { createTestApp } from "@dabba/mobile/test/test-app";
 import { act, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
@@ -66,6 +66,32 @@ test("changes a flagged ingredient into a spice", async () => {
   await pressButton("Done");
 
   expect(await findButton(/^Marathi moggu 2 piece/)).toBeOnTheScreen();
+});
+
+describe("changing the kind of an edited line", () => {
+  async function editNameAndChangeKind() {
+    await pasteRecipe(buildRecipeText("2 marathi moggu"));
+    await pressButton("Fix 2 marathi moggu");
+    await fillField("Ingredient", "Kapok buds");
+    await pressControl("tab", "Spice");
+  }
+
+  test("keeps the edit unless discarding it is confirmed", async () => {
+    await editNameAndChangeKind();
+
+    await pressButton("Keep editing");
+
+    expect(screen.getByDisplayValue("Kapok buds")).toBeOnTheScreen();
+  });
+
+  test("starts from the pasted text once discarding is confirmed", async () => {
+    await editNameAndChangeKind();
+
+    await pressButton("Discard");
+    await pressButton("Done");
+
+    expect(await findButton(/^Marathi moggu 2 piece/)).toBeOnTheScreen();
+  });
 });
 
 test("asks before omitting a flagged line", async () => {
