@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -6,12 +7,14 @@ import {
 import { createPhotoPicker } from "./photo-picker";
 
 jest.mock("expo-image-picker", () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 
-const { pickPhotos } = createPhotoPicker();
+const pickPhotos = (source, maxCount) =>
+  createPhotoPicker().pickPhotos({ logId: "log-1", source, maxCount });
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -70,4 +73,30 @@ it("limits the library selection to maxCount", async () => {
 
 it("rejects a maxCount of 0 instead of allowing any number", async () => {
   await expect(pickPhotos("library", 0)).rejects.toThrow("maxCount must be at least 1, received 0");
+});
+
+describe("takeInterruptedPick", () => {
+  it("returns the photo with the log that a previous instance requested it for", async () => {
+    launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+    await pickPhotos("camera", 1);
+    getPendingResultAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: "file:///a.jpg" }],
+    });
+
+    expect(await createPhotoPicker().takeInterruptedPick()).toEqual({
+      logId: "log-1",
+      uris: ["file:///a.jpg"],
+    });
+  });
+
+  it.each([
+    ["no pending result", null],
+    ["a cancellation", { canceled: true, assets: null }],
+    ["an error result", { code: "ERR_FAILED_TO_PICK_MEDIA", message: "Failed" }],
+  ])("returns null for %s", async (_name, result) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await createPhotoPicker().takeInterruptedPick()).toBeNull();
+  });
 });

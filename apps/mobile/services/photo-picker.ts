@@ -1,10 +1,15 @@
 import type { PhotoPicker, PhotoPickResult } from "@dabba/app/services/photo-picker";
+import { File, Paths } from "expo-file-system";
 import {
+  getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+
+/** Holds the `logId` of the latest request, which has to outlive the process. */
+const getLogIdFile = () => new File(Paths.cache, "photo-picker-log-id");
 
 function toPickResult(result: ImagePickerResult): PhotoPickResult {
   return result.canceled
@@ -45,10 +50,17 @@ async function pickFromLibrary(maxCount: number): Promise<PhotoPickResult> {
 
 export function createPhotoPicker(): PhotoPicker {
   return {
-    async pickPhotos(source, maxCount) {
+    async pickPhotos({ logId, source, maxCount }) {
       // The native pickers read a `selectionLimit` of 0 as unlimited.
       if (maxCount < 1) throw new RangeError(`maxCount must be at least 1, received ${maxCount}`);
+      await getLogIdFile().write(logId);
       return source === "camera" ? pickFromCamera() : pickFromLibrary(maxCount);
+    },
+
+    async takeInterruptedPick() {
+      const result = await getPendingResultAsync();
+      if (!result || "code" in result || result.canceled) return null;
+      return { logId: await getLogIdFile().text(), uris: result.assets.map(({ uri }) => uri) };
     },
   };
 }

@@ -27,8 +27,10 @@ export async function createBrowserDeviceServices(): Promise<BrowserDeviceServic
     DatePicker: BrowserDatePicker,
 
     photoPicker: {
-      async pickPhotos(source, maxCount) {
-        const result = await fakes.photoPicker.pickPhotos(source, maxCount);
+      ...fakes.photoPicker,
+      async pickPhotos(request) {
+        const { source, maxCount } = request;
+        const result = await fakes.photoPicker.pickPhotos(request);
         if (result.status === "denied") return result;
 
         const files = await chooseFiles({ accept: "image/*", multiple: source === "library" });

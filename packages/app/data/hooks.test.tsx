@@ -45,7 +45,7 @@ async function renderLogOverList() {
       Object.assign(hooks, {
         log: useLog(logId).data,
         setRating: useSetRating(logId),
-        addPhotos: useAddPhotos(logId),
+        addPhotos: useAddPhotos(),
         finishLog: useFinishLog(logId),
         deleteBlend: useDeleteBlend(blend.blendId),
       });
@@ -105,18 +105,18 @@ test("cancels a log's notifications when it is finished", async () => {
 
 describe("adding photos", () => {
   test("keeps the earlier ones and stores no row for a failed copy", async () => {
-    const { hooks, photoStorage, runMutation } = await renderLogOverList();
+    const { hooks, logId, photoStorage, runMutation } = await renderLogOverList();
     photoStorage.importPhoto.mockResolvedValueOnce("b.jpg").mockRejectedValue(new Error("ENOENT"));
-    await runMutation("addPhotos", ["b.jpg", "c.jpg"]);
+    await runMutation("addPhotos", { logId, uris: ["b.jpg", "c.jpg"] });
     await waitFor(() =>
       expect(hooks.log.photos).toMatchObject([{ path: "a.jpg" }, { path: "b.jpg" }]),
     );
   });
 
   test("deletes the copy if its row cannot be stored", async () => {
-    const { connection, photoStorage, runMutation } = await renderLogOverList();
+    const { connection, logId, photoStorage, runMutation } = await renderLogOverList();
     connection.failStatements();
-    await runMutation("addPhotos", ["b.jpg"]);
+    await runMutation("addPhotos", { logId, uris: ["b.jpg"] });
     expect(photoStorage.deletePhotos).toHaveBeenCalledWith(["copy-b.jpg"]);
   });
 });

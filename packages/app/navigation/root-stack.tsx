@@ -3,6 +3,7 @@ import { useThemeColors, useThemeScheme } from "@dabba/ui/theme/theme-scope";
 import { DefaultTheme, type NativeStackNavigationOptions, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
+import { useInterruptedPhotoPick } from "./use-interrupted-photo-pick";
 import { useNotificationTaps } from "./use-notification-taps";
 
 /** `Stack.Screen` elements would reorder the routes, which renders the app twice at launch. */
@@ -28,6 +29,7 @@ export function RootStack() {
 
   useEffect(() => hideSplashScreen(), []);
   useNotificationTaps();
+  useInterruptedPhotoPick();
 
   return (
     <ThemeProvider value={theme}>

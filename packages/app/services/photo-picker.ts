@@ -3,10 +3,28 @@ export type PhotoSource = "camera" | "library";
 export type PhotoPickResult =
   { status: "picked"; uris: string[] } | { status: "cancelled" } | { status: "denied" };
 
+interface PhotoRequest {
+  /** The log that the photos are for. */
+  logId: string;
+  source: PhotoSource;
+  /** At least 1. */
+  maxCount: number;
+}
+
+export interface PickedPhotos {
+  logId: string;
+  uris: string[];
+}
+
 export interface PhotoPicker {
   /**
    * Requests any permission that `source` needs, then opens it. Resolves with at most `maxCount`
-   * temporary URIs, which `PhotoStorage.importPhoto` makes permanent. `maxCount` is at least 1.
+   * temporary URIs, which `PhotoStorage.importPhoto` makes permanent.
    */
-  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+  pickPhotos(request: PhotoRequest): Promise<PhotoPickResult>;
+  /**
+   * Android can end the app while the camera or picker covers it. After the restart, this resolves
+   * once with what was picked, and otherwise with null.
+   */
+  takeInterruptedPick(): Promise<PickedPhotos | null>;
 }

@@ -6,12 +6,12 @@ import { useMutation } from "@tanstack/react-query";
 /** Picks up to `maxCount` photos and adds them to a log. */
 export function usePhotoImport(logId: string, maxCount: number) {
   const { photoPicker } = useServices();
-  const addPhotos = useAddPhotos(logId);
+  const addPhotos = useAddPhotos();
   const pickPhotos = useMutation({
-    mutationFn: (source: PhotoSource) => photoPicker.pickPhotos(source, maxCount),
+    mutationFn: (source: PhotoSource) => photoPicker.pickPhotos({ logId, source, maxCount }),
     meta: { errorMessage: "Couldn't get the photo." },
     onSuccess: (result) => {
-      if (result.status === "picked") addPhotos.mutate(result.uris);
+      if (result.status === "picked") addPhotos.mutate({ logId, uris: result.uris });
     },
   });
 
