@@ -36,3 +36,12 @@ test("Log List keeps its scroll position beneath a log", async ({ page }) => {
 
   await expect(card).toBeInViewport();
 });
+
+test("Log List shows the results of a search from their top", async ({ page }) => {
+  await openApp(page, { dataSet: "500-logs", path: "/logs" });
+  await scrollThroughCards(page, getLogCards(page), 60);
+
+  await page.getByRole("searchbox", { name: "Search notes" }).fill("a");
+
+  await expect(getLogCards(page).first()).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { ScrollToTop } from "./scroll-to-top";
 
@@ -9,12 +9,22 @@ interface PagedListProps<Row> extends FlatListProps<Row> {
   /** The rows that fill the screen. Later ones mount after the first paint. */
   initialNumToRender: number;
   onEndReached: () => void;
+  /** Identifies the search and filter. When it changes, the list returns to its top. */
+  filterKey: string;
   bottomPadding?: number;
 }
 
 /** A virtualized list of cards. `onEndReached` is called a screen before its end. */
-export function PagedList<Row>({ bottomPadding = 16, ...props }: PagedListProps<Row>) {
+export function PagedList<Row>({ filterKey, bottomPadding = 16, ...props }: PagedListProps<Row>) {
   const listRef = useRef<FlatList<Row>>(null);
+  const shownFilterKeyRef = useRef(filterKey);
+
+  useEffect(() => {
+    if (shownFilterKeyRef.current === filterKey) return;
+    shownFilterKeyRef.current = filterKey;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
   return (
     <>
       <ScrollToTop scrollRef={listRef} />

@@ -24,14 +24,16 @@ interface BlendListProps {
   onEndReached: () => void;
   archivedCount: number;
   /** Search results are one flat list that includes archived blends. */
-  isSearching: boolean;
+  search: string;
 }
 
-export function BlendList({ blends, onEndReached, archivedCount, isSearching }: BlendListProps) {
+export function BlendList({ blends, onEndReached, archivedCount, search }: BlendListProps) {
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+  const isSearching = search !== "";
   return (
     <PagedList<Row>
       initialNumToRender={ROWS_PER_SCREEN}
+      filterKey={search}
       onEndReached={onEndReached}
       data={isSearching ? blends : buildRows(blends, isArchiveExpanded)}
       bottomPadding={FLOATING_ACTION_CLEARANCE}

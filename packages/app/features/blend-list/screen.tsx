@@ -64,7 +64,7 @@ export function BlendListScreen() {
                 blends={blends}
                 onEndReached={loadNextPage}
                 archivedCount={archivedCount}
-                isSearching={search !== ""}
+                search={search}
               />
             );
           }

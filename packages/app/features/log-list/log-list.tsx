@@ -27,15 +27,16 @@ function renderRow({ item: row }: { item: Row }) {
 
 interface LogListProps {
   logs: LogDetail[];
+  filterKey: string;
   onEndReached: () => void;
 }
 
-export const LogList = memo(function LogList({ logs, onEndReached }: LogListProps) {
+export const LogList = memo(function LogList({ logs, ...listProps }: LogListProps) {
   const rows = useMemo(() => buildRows(logs), [logs]);
   return (
     <PagedList<Row>
       initialNumToRender={ROWS_PER_SCREEN}
-      onEndReached={onEndReached}
+      {...listProps}
       data={rows}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
       renderItem={renderRow}

@@ -29,7 +29,8 @@ export function LogListScreen() {
   const { data: blends } = useCookedBlends();
   // The filter lapses when its blend, or that blend's last log, is deleted.
   const blendId = blends?.find((blend) => blend.id === selectedBlendId)?.id ?? null;
-  const { query: logsQuery, loadNextPage } = useLogList({ blendId, search: searchText.trim() });
+  const search = searchText.trim();
+  const { query: logsQuery, loadNextPage } = useLogList({ blendId, search });
   const hasLogs = logCount > 0;
 
   function resetFilters() {
@@ -54,7 +55,10 @@ export function LogListScreen() {
       )}
       <QueryContent query={logsQuery} subject="your logs" skeleton={<LogListSkeleton />}>
         {(logs) => {
-          if (logs.length > 0) return <LogList logs={logs} onEndReached={loadNextPage} />;
+          if (logs.length > 0)
+            return (
+              <LogList logs={logs} filterKey={`${blendId}:${search}`} onEndReached={loadNextPage} />
+            );
           return hasLogs ? (
             <NoResultsPanel subject="logs" onReset={resetFilters} />
           ) : (
