@@ -28,9 +28,10 @@ test("Log List mounts at most 40 cards after 100 have scrolled by", async ({ pag
 test("Log List keeps its scroll position beneath a log", async ({ page }) => {
   await openApp(page, { dataSet: "500-logs", path: "/logs" });
   await scrollThroughCards(page, getLogCards(page), 60);
-  const cardText = await getLogCards(page).nth(15).textContent();
+  const cardText = await getLogCards(page).last().textContent();
   const card = getLogCards(page).filter({ hasText: cardText ?? "" });
-  await card.click();
+  // React Native Web reports the offset again 100 ms after a scroll, which must precede the release.
+  await card.click({ delay: 300 });
 
   await page.getByRole("button", { name: "Back" }).click();
 
