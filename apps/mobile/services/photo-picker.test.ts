@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 import { createPhotoPicker } from "./photo-picker";
 
 jest.mock("expo-image-picker", () => ({
@@ -76,7 +77,10 @@ it("rejects a maxCount of 0 instead of allowing any number", async () => {
 });
 
 describe("takeInterruptedPick", () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it("returns the photo with the log that a previous instance requested it for", async () => {
+    jest.replaceProperty(Platform, "OS", "android");
     launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
     await pickPhotos("camera", 1);
     getPendingResultAsync.mockResolvedValue({

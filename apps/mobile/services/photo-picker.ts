@@ -7,8 +7,9 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { Platform } from "react-native";
 
-/** Holds the `logId` of the latest request, which has to outlive the process. */
+/** Holds the `logId` of the latest request, which has to outlive the JS runtime. */
 const getLogIdFile = () => new File(Paths.cache, "photo-picker-log-id");
 
 function toPickResult(result: ImagePickerResult): PhotoPickResult {
@@ -53,7 +54,7 @@ export function createPhotoPicker(): PhotoPicker {
     async pickPhotos({ logId, source, maxCount }) {
       // The native pickers read a `selectionLimit` of 0 as unlimited.
       if (maxCount < 1) throw new RangeError(`maxCount must be at least 1, received ${maxCount}`);
-      await getLogIdFile().write(logId);
+      if (Platform.OS === "android") await getLogIdFile().write(logId);
       return source === "camera" ? pickFromCamera() : pickFromLibrary(maxCount);
     },
 

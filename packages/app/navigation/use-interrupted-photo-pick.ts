@@ -3,7 +3,7 @@ import { useServices } from "@dabba/app/provider/services";
 import { useRouter } from "expo-router";
 import { useEffect } from "react";
 
-/** Adds the photos that were picked while Android had ended the app, and opens their log. */
+/** Adds the photos that were picked while the Activity was destroyed, and opens their log. */
 export function useInterruptedPhotoPick(): void {
   const { photoPicker, crashReporter } = useServices();
   const { mutate: addPhotos } = useAddPhotos();

@@ -23,8 +23,8 @@ export interface PhotoPicker {
    */
   pickPhotos(request: PhotoRequest): Promise<PhotoPickResult>;
   /**
-   * Android can end the app while the camera or picker covers it. After the restart, this resolves
-   * once with what was picked, and otherwise with null.
+   * Android can destroy the Activity while the camera or picker covers it. Once it is recreated,
+   * this resolves once with what was picked, and otherwise with null. A killed process keeps nothing.
    */
   takeInterruptedPick(): Promise<PickedPhotos | null>;
 }
