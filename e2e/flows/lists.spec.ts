@@ -19,13 +19,13 @@ test("Blend List scrolls to the last of 20 blends", async ({ page }) => {
   await scrollThroughCards(page, page.getByRole("button", { name: /\d spices/ }), 20);
 });
 
-test("Log List mounts at most 40 cards after 100 have scrolled by", async ({ page }) => {
+test("Log List mounts at most 40 cards after 100 have scrolled past", async ({ page }) => {
   await openApp(page, { dataSet: "500-logs", path: "/logs" });
   await scrollThroughCards(page, getLogCards(page), 100);
   await expect.poll(() => getLogCards(page).count()).toBeLessThanOrEqual(40);
 });
 
-test("Log List keeps its scroll position beneath a log", async ({ page }) => {
+test("Log List keeps its scroll position while a log is open", async ({ page }) => {
   await openApp(page, { dataSet: "500-logs", path: "/logs" });
   await scrollThroughCards(page, getLogCards(page), 60);
   const cardText = await getLogCards(page).last().textContent();

@@ -16,6 +16,5 @@ jest.mock("react-native-reanimated", () => ({
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
-// React Native provides these globals, but its Jest preset does not.
+// React Native provides this global, but its Jest preset does not.
 globalThis.requestIdleCallback = (callback) => setTimeout(callback, 50);
-globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);

@@ -60,7 +60,10 @@ export function FormSheet<Values extends FieldValues, Output>(
         <DiscardDialog
           title="Discard what you entered?"
           message="Tap Done to keep it."
-          onDiscard={discardRequest.action}
+          onDiscard={() => {
+            setDiscardRequest(null);
+            discardRequest.action();
+          }}
           onCancel={() => setDiscardRequest(null)}
         />
       )}

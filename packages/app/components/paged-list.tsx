@@ -33,6 +33,8 @@ export function PagedList<Row>({ filterKey, bottomPadding = 16, ...props }: Page
         contentContainerStyle={{ paddingTop: 4, paddingBottom: bottomPadding }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        // Android's default can leave rows missing, and `windowSize` already bounds their number.
+        removeClippedSubviews={false}
         windowSize={WINDOW_SIZE}
         onEndReachedThreshold={1}
         {...props}

@@ -55,7 +55,7 @@ describe("a log of a cached list", () => {
     expect(hooks.renderedNotes[0]).toBe("");
   });
 
-  test("is read again if a write has outdated the list", async () => {
+  test("is read again if a write has invalidated the list", async () => {
     const { hooks, writeNote } = await renderLogList();
     await act(() => router.push("/blank"));
     await writeNote("More lemon");
@@ -74,7 +74,7 @@ describe("loadNextPage", () => {
     expect(hooks.logs).toHaveLength(13);
   });
 
-  test("reads outdated pages again before it appends", async () => {
+  test("reads invalidated pages again before it appends", async () => {
     const { hooks, writeNote } = await renderLogList();
     await act(() => router.push("/blank"));
     await writeNote("More lemon");

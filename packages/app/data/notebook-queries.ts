@@ -89,16 +89,16 @@ export function useNotebookList<Item, Cursor>(
   const { refetch, fetchNextPage } = query;
   const queryHash = hashKey(queryKey);
   const loadNextPage = useCallback(async () => {
-    const isOutdated = () => queryClient.getQueryCache().get(queryHash)?.state.isInvalidated;
-    // Appending a page to outdated ones would mark all of them as current.
-    if (isOutdated()) await refetch({ cancelRefetch: false });
-    if (!isOutdated()) await fetchNextPage({ cancelRefetch: false });
+    const isInvalidated = () => queryClient.getQueryCache().get(queryHash)?.state.isInvalidated;
+    // Appending a page to invalidated ones would mark all of them as fresh.
+    if (isInvalidated()) await refetch({ cancelRefetch: false });
+    if (!isInvalidated()) await fetchNextPage({ cancelRefetch: false });
   }, [queryClient, queryHash, refetch, fetchNextPage]);
 
   return { query, loadNextPage };
 }
 
-/** Returns the items of the cached lists under `key` that no write has outdated. */
+/** Returns the items of the cached lists under `key` that no write has invalidated. */
 export function listCachedItems<Item>(queryClient: QueryClient, key: QueryKey): Item[] {
   return queryClient
     .getQueriesData<InfiniteData<Page<Item, unknown>>>({

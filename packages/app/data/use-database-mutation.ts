@@ -11,7 +11,7 @@ interface DatabaseMutationOptions<Variables, Result, Cached> {
   write: (database: Database, variables: Variables) => Promise<Result>;
   /** Shows the change in one cached result before it is stored, and reverts it on failure. */
   optimistic?: { queryKey: QueryKey; update: (cached: Cached, variables: Variables) => Cached };
-  /** The reads of the screen that opens after the write. The mutation ends once they are cached. */
+  /** The reads of the screen that opens after the write. The mutation settles once they are cached. */
   listNextQueries?: (result: Result) => DatabaseQuery<unknown>[];
 }
 

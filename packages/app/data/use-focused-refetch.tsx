@@ -1,14 +1,27 @@
 import { hashKey, type QueryKey, useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
-import { useEffect, useRef } from "react";
+import { createContext, type PropsWithChildren, use, useEffect, useRef } from "react";
+
+interface FocusSource {
+  isFocused(): boolean;
+  addListener(event: "focus" | "blur", listener: () => void): () => void;
+}
+
+const GroupNavigationContext = createContext<FocusSource | null>(null);
+
+/** Makes the screens of a nested navigator refetch together, so a hidden one is fresh when selected. */
+export function RefetchGroup({ children }: PropsWithChildren) {
+  return <GroupNavigationContext value={useNavigation()}>{children}</GroupNavigationContext>;
+}
 
 /**
  * Returns the `enabled` option with which a query refetches only while the calling screen is
- * focused, and catches up when it is shown again. `useIsFocused` would re-render a screen as it is
- * covered, and `subscribed: false` would let its data, and with it its state, be garbage collected.
+ * focused, and on regaining focus if it was invalidated. `useIsFocused` would re-render a screen as
+ * it is covered, and `subscribed: false` would let its data, and its state, be garbage collected.
  */
 export function useFocusedRefetch(queryKey: QueryKey) {
-  const navigation = useNavigation();
+  const screenNavigation = useNavigation<FocusSource>();
+  const navigation = use(GroupNavigationContext) ?? screenNavigation;
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
   const isFocusedRef = useRef(true);

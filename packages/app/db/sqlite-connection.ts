@@ -4,6 +4,9 @@ type SqliteValue = string | number | null;
 export interface SqliteConnection {
   /** Runs a script of one or more statements that take no parameters. */
   execute(script: string): Promise<void>;
-  /** Runs one statement and returns its rows, each as an array of column values. */
+  /**
+   * Runs one statement and returns its rows, each as an array of column values. Calls must not
+   * overlap, because those with the same `statement` share a cursor.
+   */
   query(statement: string, parameters: SqliteValue[]): Promise<unknown[][]>;
 }

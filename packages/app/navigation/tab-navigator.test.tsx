@@ -20,16 +20,18 @@ test("reads the other tabs before they are opened", async () => {
   expect(screen.getByText("First cook of this blend")).toBeOnTheScreen();
 });
 
-test("updates a preloaded tab that a write has outdated when it is first opened", async () => {
-  await launchUntilIdle(await createBlendApp());
+test("refetches a hidden tab on returning from a write, before it is selected", async () => {
+  const app = await createBlendApp();
+  await launchUntilIdle(app);
   await pressButton(/^Weeknight curry/);
   await pressButton("Cook with this");
   await pressButton("Continue");
   await findButton("Mark finished");
   await pressButton("Back");
   await pressButton("Back");
+  app.sqlite.failStatements(/^select/);
 
   await pressControl("tab", "Logs");
 
-  expect(await screen.findByText("First cook of this blend")).toBeOnTheScreen();
+  expect(screen.getByText("First cook of this blend")).toBeOnTheScreen();
 });

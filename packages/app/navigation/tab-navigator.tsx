@@ -1,3 +1,4 @@
+import { RefetchGroup } from "@dabba/app/data/use-focused-refetch";
 import { useIdleTasks } from "@dabba/app/data/use-idle-tasks";
 import { TabBar, TabBarItem } from "@dabba/ui/elements/tab-bar";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
@@ -41,13 +42,15 @@ function renderTabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
 
 export function TabNavigator() {
   // The other tabs mount and read in the background, after the first one is on screen.
-  const [lazy, setLazy] = useState(true);
-  useIdleTasks([() => setLazy(false), ...MODULE_LOADERS]);
+  const [isLazy, setIsLazy] = useState(true);
+  useIdleTasks([() => setIsLazy(false), ...MODULE_LOADERS]);
   return (
-    <Tabs screenOptions={{ headerShown: false, lazy }} tabBar={renderTabBar}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <RefetchGroup>
+      <Tabs screenOptions={{ headerShown: false, lazy: isLazy }} tabBar={renderTabBar}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </RefetchGroup>
   );
 }

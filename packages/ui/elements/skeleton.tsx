@@ -4,7 +4,7 @@ import { mergeClasses } from "../utils/merge-classes";
 
 const APPEAR_DELAY_MS = 200;
 
-/** A loading placeholder. It mounts after a delay, so that a fast read neither shows nor pays for it. */
+/** A loading placeholder. It mounts after a delay, so that a fast read does not render it. */
 export function Skeleton({ className, children }: PropsWithChildren<{ className?: string }>) {
   const [isShown, setIsShown] = useState(false);
   useEffect(() => {

@@ -83,8 +83,8 @@ export async function findLogContent(executor: Executor, logId: string): Promise
   return (await readLogs(executor, [logId])).get(logId) ?? null;
 }
 
-/** Starts a query for the positions of logs in their blends, which `readLogDetails` completes. */
-export function selectLogPositions(executor: Executor) {
+/** Starts a query for the ids, order and comparisons of logs, which `readLogDetails` completes. */
+export function selectLogKeys(executor: Executor) {
   const { id, cookedAt, sequence } = cookLogs;
   const cookNumber = selectCookNumber(executor);
   return executor
@@ -92,14 +92,14 @@ export function selectLogPositions(executor: Executor) {
     .from(cookLogs);
 }
 
-/** Reads the logs at `positions`, and the previous log of each, in one statement. */
+/** Reads the logs of `keyRows`, and the previous log of each, in one statement. */
 export async function readLogDetails(
   executor: Executor,
-  positions: Awaited<ReturnType<typeof selectLogPositions>>,
+  keyRows: Awaited<ReturnType<typeof selectLogKeys>>,
 ): Promise<LogDetail[]> {
-  const logIds = positions.flatMap(({ id, previousLogId }) => [id, previousLogId]);
+  const logIds = keyRows.flatMap(({ id, previousLogId }) => [id, previousLogId]);
   const logs = await readLogs(executor, logIds);
-  return positions.flatMap(({ id, previousLogId, cookNumber, comparisonResult }) => {
+  return keyRows.flatMap(({ id, previousLogId, cookNumber, comparisonResult }) => {
     const log = logs.get(id);
     const previousLog = logs.get(previousLogId) ?? null;
     return log ? { ...log, cookNumber, previousLog, comparisonResult } : [];
@@ -107,8 +107,8 @@ export async function readLogDetails(
 }
 
 export async function findLog(executor: Executor, logId: string): Promise<LogDetail | null> {
-  const positions = await selectLogPositions(executor).where(eq(cookLogs.id, logId));
-  const [log] = await readLogDetails(executor, positions);
+  const keyRows = await selectLogKeys(executor).where(eq(cookLogs.id, logId));
+  const [log] = await readLogDetails(executor, keyRows);
   return log ?? null;
 }
 

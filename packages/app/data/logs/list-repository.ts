@@ -4,7 +4,7 @@ import { buildSearchCondition, containsTerm } from "@dabba/app/data/search";
 import type { Executor } from "@dabba/app/db/database";
 import { blends, cookLogs } from "@dabba/app/db/schema/notebook";
 import { and, desc, eq, inArray, isNotNull, or } from "drizzle-orm";
-import { type LogDetail, readLogDetails, selectLogPositions } from "./detail-repository";
+import { type LogDetail, readLogDetails, selectLogKeys } from "./detail-repository";
 import { isEarlier, NEWEST_FIRST } from "./log-order";
 
 export interface LogFilter {
@@ -31,8 +31,8 @@ export async function listLogs(
   { blendId, search = "" }: LogFilter = {},
   cursor: LogCursor | null = null,
 ): Promise<Page<LogDetail, LogCursor>> {
-  const { items: positions, nextCursor } = splitPage(
-    await selectLogPositions(executor)
+  const { items: keyRows, nextCursor } = splitPage(
+    await selectLogKeys(executor)
       .where(
         and(
           blendId ? eq(cookLogs.blendId, blendId) : undefined,
@@ -43,7 +43,7 @@ export async function listLogs(
       .orderBy(...NEWEST_FIRST)
       .limit(PAGE_SIZE + 1),
   );
-  return { items: await readLogDetails(executor, positions), nextCursor };
+  return { items: await readLogDetails(executor, keyRows), nextCursor };
 }
 
 /** The blends that have logs, most recently cooked first. */

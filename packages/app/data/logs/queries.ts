@@ -10,6 +10,7 @@ import {
   usePrefetch,
 } from "@dabba/app/data/notebook-queries";
 import { defineTimersQuery } from "@dabba/app/data/step-timers/queries";
+import { STOCK_QUERY } from "@dabba/app/data/stock/queries";
 import { useDatabaseMutation } from "@dabba/app/data/use-database-mutation";
 import { useIdempotencyKey } from "@dabba/app/data/use-idempotency-key";
 import type { Database } from "@dabba/app/db/database";
@@ -78,7 +79,7 @@ export function useLog(logId: string) {
 
 /**
  * Resolves to the blend's latest unfinished log, if any, or fails with `LimitReachedError`. It also
- * reads the plan, so that Pre-cook Check opens at its final height.
+ * reads the plan and the stock, so that Pre-cook Check opens at its final height.
  */
 export function useCheckCookStart(blendId: string, request: CookRequest) {
   const database = useDatabase();
@@ -88,7 +89,7 @@ export function useCheckCookStart(blendId: string, request: CookRequest) {
     async mutationFn() {
       await checkLogLimit(database);
       const [cookingLog] = await listCookingLogs(database, blendId);
-      await prefetch(defineCookPlanQuery(request));
+      await prefetch(defineCookPlanQuery(request), STOCK_QUERY);
       return cookingLog;
     },
   });

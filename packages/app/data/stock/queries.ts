@@ -13,6 +13,7 @@ import {
 } from "./repository";
 
 export const STOCK_KEY = ["stock"] as const;
+export const STOCK_QUERY = { queryKey: STOCK_KEY, read: listStock };
 
 export function useStock() {
   const database = useDatabase();

@@ -1,10 +1,9 @@
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
 import { SpiceRows } from "@dabba/app/components/spice-rows";
+import { useDeferredSpiceGroups } from "@dabba/app/components/use-deferred-spice-groups";
 import { formatCount } from "@dabba/domain/format-count";
 import type { ScaledRecipe } from "@dabba/domain/model/recipe";
-import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { Card } from "@dabba/ui/elements/card";
-import { useDeferredItems } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { View } from "react-native";
 
@@ -12,11 +11,11 @@ import { View } from "react-native";
 const INITIAL_ROW_COUNT = 5;
 
 export function SpiceSection({ spices, servings }: Pick<ScaledRecipe, "spices" | "servings">) {
-  const mountedSpices = useDeferredItems(sortSpicesByPhase(spices), INITIAL_ROW_COUNT);
+  const spiceGroups = useDeferredSpiceGroups(spices, INITIAL_ROW_COUNT);
   return (
     <Section title="Spices" detail={`for ${formatCount(servings, "serving")}`}>
       <Card className="py-1">
-        {groupSpicesByPhase(mountedSpices).map(({ phase, lines }) => (
+        {spiceGroups.map(({ phase, lines }) => (
           <View key={phase}>
             <PhaseHeading phase={phase} />
             <SpiceRows spices={lines} />

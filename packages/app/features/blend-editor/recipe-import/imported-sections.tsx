@@ -1,8 +1,8 @@
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
-import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
+import { useDeferredSpiceGroups } from "@dabba/app/components/use-deferred-spice-groups";
 import type { ImportEntry } from "@dabba/domain/recipe-import/review";
 import { Card } from "@dabba/ui/elements/card";
-import { Deferred, useDeferredItems } from "@dabba/ui/elements/deferred";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows } from "@dabba/ui/elements/separator";
 import { Text } from "@dabba/ui/elements/text";
@@ -31,7 +31,7 @@ export const ImportedSections = memo(function ImportedSections({
   const spiceRows = keptEntries
     .filter((entry) => entry.kind === "spice")
     .map((entry) => ({ entry, line: entry.line, phase: entry.line.phase }));
-  const mountedSpiceRows = useDeferredItems(sortSpicesByPhase(spiceRows), INITIAL_SPICE_ROW_COUNT);
+  const spiceGroups = useDeferredSpiceGroups(spiceRows, INITIAL_SPICE_ROW_COUNT);
   const ingredientRows = keptEntries
     .filter((entry) => entry.kind === "ingredient")
     .map((entry) => ({ entry, line: entry.line }));
@@ -43,7 +43,7 @@ export const ImportedSections = memo(function ImportedSections({
     <>
       {spiceRows.length > 0 && (
         <ImportedSection title="Spices">
-          {groupSpicesByPhase(mountedSpiceRows).map(({ phase, lines }) => (
+          {spiceGroups.map(({ phase, lines }) => (
             <Fragment key={phase}>
               <PhaseHeading phase={phase} />
               <ImportedRows rows={lines} view={SPICE_VIEW} onSelect={onSelect} />

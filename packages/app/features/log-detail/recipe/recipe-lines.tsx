@@ -1,5 +1,6 @@
 import { AddLineButton } from "@dabba/app/components/add-line-button";
 import { PhaseHeading } from "@dabba/app/components/phase-heading";
+import { useDeferredSpiceGroups } from "@dabba/app/components/use-deferred-spice-groups";
 import { useDeleteAdjustment } from "@dabba/app/data/adjustments/queries";
 import type { LineCheck } from "@dabba/app/data/cook-progress/queries";
 import type { CookLog } from "@dabba/app/data/logs/detail-repository";
@@ -15,9 +16,8 @@ import {
   formatSaltRow,
   formatSpiceRow,
 } from "@dabba/domain/adjustments/format-row";
-import { groupSpicesByPhase, sortSpicesByPhase } from "@dabba/domain/recipe/group-spices-by-phase";
 import { Card } from "@dabba/ui/elements/card";
-import { Deferred, useDeferredItems } from "@dabba/ui/elements/deferred";
+import { Deferred } from "@dabba/ui/elements/deferred";
 import { Section } from "@dabba/ui/elements/section";
 import { SeparatedRows, Separator } from "@dabba/ui/elements/separator";
 import { memo, useState } from "react";
@@ -44,8 +44,8 @@ export const RecipeLines = memo(function RecipeLines({
   const { mutate: deleteAdjustment } = useDeleteAdjustment(log.id);
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const rows = listAdjustmentRows(log.snapshot, log.adjustments);
-  const mountedSpiceRows = useDeferredItems(
-    sortSpicesByPhase(rows.spices),
+  const spiceGroups = useDeferredSpiceGroups(
+    rows.spices,
     INITIAL_ROW_COUNTS[onCheck ? "checklist" : "record"],
   );
 
@@ -63,7 +63,7 @@ export const RecipeLines = memo(function RecipeLines({
     <>
       <Section title="Spices" detail="Tap an amount to change it">
         <Card className="py-1">
-          {groupSpicesByPhase(mountedSpiceRows).map(({ phase, lines }) => (
+          {spiceGroups.map(({ phase, lines }) => (
             <View key={phase}>
               <PhaseHeading phase={phase} />
               <SeparatedRows>
