@@ -36,9 +36,9 @@ export const OPTION_LABELS: Record<OptionName, string> = {
 
 /** A missing or outdated value falls back to the default. A zod schema would load zod at launch. */
 export function parseOptions(values: Record<string, unknown>): DeveloperOptions {
-  const entries = Object.entries(OPTION_VALUES).map(([name, choices]) => [
-    name,
-    choices.find((choice) => choice === values[name]) ?? choices[0],
-  ]);
-  return Object.fromEntries(entries);
+  const entries = Object.entries(OPTION_VALUES).map(
+    ([name, choices]) =>
+      [name, choices.find((choice) => choice === values[name]) ?? choices[0]] as const,
+  );
+  return Object.fromEntries(entries) as DeveloperOptions;
 }
