@@ -42,6 +42,19 @@ test("shows a heading for each month", async () => {
   expect(screen.getByRole("heading", { name: "March 2025" })).toBeOnTheScreen();
 });
 
+test.each([
+  [2, "Same as last time"],
+  [4, "Servings 2 → 4 and 1 more"],
+])("summarizes a cook for %i servings after one for 2", async (servings, expectedSummary) => {
+  const { database, launch } = await createTestApp();
+  const blend = await seedBlend(database);
+  await seedCookLog(database, blend, { cookedAt: 1 });
+  await seedCookLog(database, blend, { servings });
+  await launch("/logs");
+
+  expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
+});
+
 test("filters by blend", async () => {
   await launchWithTwoBlends();
 
