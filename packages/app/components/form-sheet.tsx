@@ -11,9 +11,7 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 import { DiscardDialog } from "./discard-dialog";
-
-/** Runs `action`, after a confirmation if a field has changed. */
-type ConfirmDiscard = (action: () => void) => void;
+import { type ConfirmDiscard, useDiscardConfirmation } from "./use-discard-confirmation";
 
 /** The props that the owner of a form sheet supplies. Only the owner closes the sheet. */
 export interface FormSheetOptions<Output> {
@@ -44,27 +42,18 @@ export function FormSheet<Values extends FieldValues, Output>(
 ) {
   const { title, subtitle, renderHeader, onClose } = props;
   const isDirtyRef = useRef(false);
-  const [discardRequest, setDiscardRequest] = useState<{ action: () => void } | null>(null);
-
-  function confirmDiscard(action: () => void) {
-    if (isDirtyRef.current) setDiscardRequest({ action });
-    else action();
-  }
+  const { confirmDiscard, dialogProps } = useDiscardConfirmation(() => isDirtyRef.current);
 
   return (
     <>
       <Sheet title={title} subtitle={subtitle} onClose={() => confirmDiscard(onClose)}>
         <SheetForm {...props} header={renderHeader?.(confirmDiscard)} isDirtyRef={isDirtyRef} />
       </Sheet>
-      {discardRequest && (
+      {dialogProps && (
         <DiscardDialog
           title="Discard what you entered?"
           message="Tap Done to keep it."
-          onDiscard={() => {
-            setDiscardRequest(null);
-            discardRequest.action();
-          }}
-          onCancel={() => setDiscardRequest(null)}
+          {...dialogProps}
         />
       )}
     </>

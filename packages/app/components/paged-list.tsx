@@ -1,6 +1,7 @@
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { ScrollToTop } from "./scroll-to-top";
+import { useChangeEffect } from "./use-change-effect";
 
 /** In screens: the visible one, and two on either side. */
 const WINDOW_SIZE = 5;
@@ -17,13 +18,7 @@ interface PagedListProps<Row> extends FlatListProps<Row> {
 /** A virtualized list of cards. `onEndReached` is called a screen before its end. */
 export function PagedList<Row>({ filterKey, bottomPadding = 16, ...props }: PagedListProps<Row>) {
   const listRef = useRef<FlatList<Row>>(null);
-  const shownFilterKeyRef = useRef(filterKey);
-
-  useEffect(() => {
-    if (shownFilterKeyRef.current === filterKey) return;
-    shownFilterKeyRef.current = filterKey;
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  useChangeEffect(filterKey, () => listRef.current?.scrollToOffset({ offset: 0, animated: false }));
 
   return (
     <>

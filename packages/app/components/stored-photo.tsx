@@ -17,7 +17,7 @@ interface StoredPhotoProps {
 /** A log's photo, or a placeholder if its file is missing. */
 export function StoredPhoto({ path, className, contentFit = "cover" }: StoredPhotoProps) {
   const { photoStorage } = useServices();
-  // A recycled list row keeps its state, so the failure is tied to the path.
+  // `path` can change while this stays mounted, so the failure is tied to it.
   const [failedPath, setFailedPath] = useState<string | null>(null);
   return (
     <View className={mergeClasses("overflow-hidden bg-muted", className)}>

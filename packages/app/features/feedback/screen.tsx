@@ -1,30 +1,19 @@
 import { DiscardDialog } from "@dabba/app/components/discard-dialog";
 import { ScreenHeader } from "@dabba/app/components/screen-header";
+import { useDiscardConfirmation } from "@dabba/app/components/use-discard-confirmation";
 import { Button } from "@dabba/ui/elements/button";
 import { Notice } from "@dabba/ui/elements/notice";
 import { Screen, ScreenFooter, ScreenFormBody } from "@dabba/ui/elements/screen";
 import { usePreventRemove } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Send from "lucide-react-native/icons/send";
-import { useState } from "react";
 import { FeedbackFields } from "./feedback-fields";
 import { ReportList } from "./report-list";
 import { useFeedbackForm } from "./use-feedback-form";
 
 export function FeedbackScreen() {
   const form = useFeedbackForm();
-  const [discardRequest, setDiscardRequest] = useState<{ onConfirm: () => void } | null>(null);
-
-  function confirmDiscard(onConfirm: () => void) {
-    if (form.hasUnsavedText) setDiscardRequest({ onConfirm });
-    else onConfirm();
-  }
-
-  function discardText() {
-    form.clearForm();
-    setDiscardRequest(null);
-    discardRequest?.onConfirm();
-  }
+  const { confirmDiscard, dialogProps } = useDiscardConfirmation(() => form.hasUnsavedText);
 
   usePreventRemove(form.hasUnsavedText, ({ repeat }) => confirmDiscard(repeat));
 
@@ -53,12 +42,15 @@ export function FeedbackScreen() {
       <ScreenFooter>
         <Button label="Send" icon={Send} isLoading={form.isSaving} onPress={form.submitForm} />
       </ScreenFooter>
-      {discardRequest && (
+      {dialogProps && (
         <DiscardDialog
           title="Discard your message?"
           message="What you typed hasn't been sent."
-          onDiscard={discardText}
-          onCancel={() => setDiscardRequest(null)}
+          onDiscard={() => {
+            form.clearForm();
+            dialogProps.onDiscard();
+          }}
+          onCancel={dialogProps.onCancel}
         />
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import { GuideHint } from "@dabba/app/components/guide-hint";
 import { QueryContent } from "@dabba/app/components/query-content";
 import { StepSection } from "@dabba/app/components/step-section";
+import { useChangeEffect } from "@dabba/app/components/use-change-effect";
 import {
   useCookProgress,
   useSetLineChecked,
@@ -11,7 +12,7 @@ import type { CookLog } from "@dabba/app/data/logs/detail-repository";
 import { Deferred } from "@dabba/ui/elements/deferred";
 import { ScreenBody } from "@dabba/ui/elements/screen";
 import { Skeleton, SkeletonBlock } from "@dabba/ui/elements/skeleton";
-import { type ComponentRef, useEffect, useRef } from "react";
+import { type ComponentRef, useRef } from "react";
 import type { ScrollView } from "react-native";
 import { RecipeLines } from "../recipe/recipe-lines";
 import { CurrentStep } from "./current-step";
@@ -40,14 +41,9 @@ function CookContent({ log, stepIndex, checkedLineKeys }: CookProgress & { log: 
   const { mutate: setLineChecked } = useSetLineChecked(log.id);
   const { mutate: setStepIndex } = useSetStepIndex(log.id);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const shownStepIndexRef = useRef(stepIndex);
 
   // A step can be selected from the list or the footer while its card is scrolled out of view.
-  useEffect(() => {
-    if (shownStepIndexRef.current === stepIndex) return;
-    shownStepIndexRef.current = stepIndex;
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [stepIndex]);
+  useChangeEffect(stepIndex, () => scrollRef.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <ScreenBody ref={scrollRef}>
